@@ -1,0 +1,23 @@
+import {
+  type CalendarDate,
+  type TimeOfDay,
+  toCalendarDate,
+  toLocalInstant,
+  toTimeOfDay,
+} from './calendarDate';
+
+export function hasDueTime(dueAt: string): boolean {
+  return dueAt.includes('T');
+}
+
+export function getDueDate(dueAt: string): CalendarDate {
+  return hasDueTime(dueAt) ? toCalendarDate(new Date(dueAt)) : dueAt;
+}
+
+export function getDueTime(dueAt: string): TimeOfDay | null {
+  return hasDueTime(dueAt) ? toTimeOfDay(new Date(dueAt)) : null;
+}
+
+export function buildDueAt(date: CalendarDate, time: TimeOfDay | null): string {
+  return time === null ? date : toLocalInstant(date, time).toISOString();
+}

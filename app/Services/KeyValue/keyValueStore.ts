@@ -1,0 +1,6 @@
+/** Synchronous storage for small values, such as settings and the active timer. */
+export interface KeyValueStore {
+  getItem: (key: string) => string | null;
+  setItem: (key: string, value: string) => void;
+  removeItem: (key: string) => void;
+}
