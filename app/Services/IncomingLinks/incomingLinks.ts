@@ -1,0 +1,7 @@
+export interface IncomingLinks {
+  /**
+   * Calls `listener` with each `sheaf:` URL that opens the app. The URL that launched the app is
+   * delivered once, to the first subscriber. Returns the function that unsubscribes `listener`.
+   */
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
+}
