@@ -1,0 +1,24 @@
+import {
+  FONT_FAMILY,
+  type FontWeight,
+  getMaxFontScale,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@Constants/typography';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { TextInputProps } from 'react-native';
+
+/** Returns the props that give a TextInput the app's font and colors. Spread them, then extend `style`. */
+export function useTextInputProps(variant: TextVariant, weight: FontWeight): TextInputProps {
+  const { colors, mode } = useTheme();
+  const { fontSize } = TEXT_STYLES[variant];
+  return {
+    keyboardAppearance: mode,
+    maxFontSizeMultiplier: getMaxFontScale(fontSize),
+    placeholderTextColor: colors.textSecondary,
+    cursorColor: colors.accent,
+    selectionHandleColor: colors.accent,
+    // No lineHeight: on iOS it moves a single-line input's text off center.
+    style: { fontFamily: FONT_FAMILY[weight], fontSize, color: colors.text, padding: 0 },
+  };
+}
