@@ -1,5 +1,5 @@
-import { APP_ICON_SVG } from '@Constants/appIconSvg';
-import type { ReactElement } from 'react';
+import { buildRoundedIconSvg } from '@Constants/appIconSvg';
+import { type ReactElement, useId } from 'react';
 import { SvgXml } from 'react-native-svg';
 
 interface AppIconProps {
@@ -7,5 +7,6 @@ interface AppIconProps {
 }
 
 export function AppIcon({ size }: AppIconProps): ReactElement {
-  return <SvgXml xml={APP_ICON_SVG} width={size} height={size} aria-hidden />;
+  const gradientId = useId();
+  return <SvgXml xml={buildRoundedIconSvg(gradientId)} width={size} height={size} aria-hidden />;
 }
