@@ -1,1 +1,32 @@
-export const lock = {};
+export const lock = {
+  prompt: {
+    access: 'Unlock to continue',
+    lock: 'Confirm to lock this list',
+    removeLock: 'Confirm to remove the lock',
+  },
+  noPasscode: "Locked lists need a passcode. Set one in your phone's settings.",
+  authenticationFailed: "Can't confirm that it's you. Try again.",
+  privacyFailed: "Can't change what the app switcher shows",
+  changeFailed: "Can't change the lock",
+  listLocked: 'List locked',
+  lockRemoved: 'Lock removed',
+  sheet: {
+    lockTitle: 'Lock this list',
+    lockedTitle: 'This list is locked',
+    authentication: 'Opens with your face, fingerprint or passcode',
+    hidden: 'Its tasks stay out of Today, Search, widgets and notifications',
+    file: 'The lock works inside Sheaf. The file is not encrypted.',
+    lock: 'Lock list',
+    removeLock: 'Remove lock',
+  },
+  gate: {
+    lockedTitle: 'This list is locked',
+    lockedDescription: 'Use your face, fingerprint or passcode to open it.',
+    unlock: 'Unlock',
+    unreadableTitle: "Can't read this list",
+    unreadableNote: 'The file has not been changed.',
+    missingTitle: 'This list is no longer here',
+    missingDescription: 'Its file was moved or deleted.',
+    backToLists: 'Back to Lists',
+  },
+};

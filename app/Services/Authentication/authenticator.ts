@@ -1,0 +1,6 @@
+export type AuthenticationOutcome = 'authenticated' | 'canceled' | 'failed' | 'noPasscode';
+
+export interface Authenticator {
+  /** Shows the system prompt for biometrics, with the device passcode as the fallback. */
+  authenticate: (promptMessage: string) => Promise<AuthenticationOutcome>;
+}

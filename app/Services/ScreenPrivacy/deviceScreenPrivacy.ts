@@ -1,0 +1,25 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import type { ScreenPrivacy } from './screenPrivacy';
+
+const MAX_BLUR_INTENSITY = 1;
+
+function setAppSwitcherBlurred(isBlurred: boolean): Promise<void> {
+  return isBlurred
+    ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+    : disableAppSwitcherProtectionAsync();
+}
+
+// Sets FLAG_SECURE, which blanks the image in Android's recent apps and blocks screenshots.
+function setWindowSecure(isSecure: boolean): Promise<void> {
+  return isSecure ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+}
+
+export function createDeviceScreenPrivacy(): ScreenPrivacy {
+  return { setContentHidden: Platform.OS === 'ios' ? setAppSwitcherBlurred : setWindowSecure };
+}

@@ -1,0 +1,4 @@
+export interface ScreenPrivacy {
+  /** Sets whether the system's app switcher hides the app's content. */
+  setContentHidden: (isHidden: boolean) => Promise<void>;
+}
