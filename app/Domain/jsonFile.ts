@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { LIST_FORMAT_VERSION } from './list';
+import { ListFileError } from './listFileError';
+
+const VersionSchema = v.object({ formatVersion: v.number() });
+
+function parseJson(text: string): unknown {
+  // trim() also removes a byte order mark, which JSON.parse rejects.
+  const json = text.trim();
+  if (json === '') throw new ListFileError({ kind: 'empty' });
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new ListFileError({ kind: 'invalidJson' }, { cause: error });
+  }
+}
+
+/** Returns `value` with the defaults of `schema`. Throws a `ListFileError` for the first issue. */
+export function parseFields<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  value: unknown,
+): Output {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) return result.output;
+  const [{ path = [], input }] = result.issues;
+  const fieldPath = path.map(({ key }) => (typeof key === 'number' ? key : String(key)));
+  throw new ListFileError({
+    kind: input === undefined ? 'missingField' : 'invalidField',
+    fieldPath,
+  });
+}
+
+/** Parses a JSON object with `formatVersion` 1. Throws a `ListFileError` for any other text. */
+export function parseVersionedJson(text: string): object {
+  const value = parseJson(text);
+  if (!v.is(VersionSchema, value)) throw new ListFileError({ kind: 'unknownFormat' });
+  if (value.formatVersion !== LIST_FORMAT_VERSION) {
+    throw new ListFileError({ kind: 'unsupportedVersion', formatVersion: value.formatVersion });
+  }
+  return value;
+}

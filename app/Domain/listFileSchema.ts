@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { isCalendarDate } from './calendarDate';
+import { exceedsByteLimit, MAX_NOTES_BYTES } from './limits';
+import { LIST_FORMAT_VERSION, type ListFile, TASK_REPEATS, TIMER_MODES } from './list';
+import { findTitleProblem, MAX_TITLE_LENGTH } from './title';
+
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)?$/;
+const LAST_DAY_OF_EVERY_MONTH = '28';
+
+function isDate(value: unknown): boolean {
+  return typeof value === 'string' && isCalendarDate(value);
+}
+
+function isInstant(value: unknown): boolean {
+  if (typeof value !== 'string' || !INSTANT_PATTERN.test(value)) return false;
+  if (Number.isNaN(Date.parse(value))) return false;
+  // Date.parse accepts February 30 as a day in March.
+  return value.slice(8, 10) <= LAST_DAY_OF_EVERY_MONTH || isCalendarDate(value.slice(0, 10));
+}
+
+function isTitle(value: unknown): boolean {
+  if (typeof value !== 'string' || value === '') return false;
+  return findTitleProblem(value, MAX_TITLE_LENGTH)?.kind !== 'tooLong';
+}
+
+function isNotesHtml(value: unknown): boolean {
+  return typeof value === 'string' && !exceedsByteLimit(value, MAX_NOTES_BYTES);
+}
+
+// One v.custom call costs a fraction of the equivalent v.pipe on an interpreter.
+const IdSchema = v.custom<string>((value) => typeof value === 'string' && value !== '');
+const IntegerSchema = v.custom<number>(Number.isSafeInteger);
+const FlagSchema = v.optional(v.boolean(), false);
+export const InstantSchema = v.custom<string>(isInstant);
+
+const TimeEntriesSchema = v.optional(
+  v.array(
+    v.looseObject({
+      startedAt: InstantSchema,
+      seconds: v.custom<number>((value) => Number.isSafeInteger(value) && Number(value) >= 0),
+      mode: v.picklist(TIMER_MODES),
+    }),
+  ),
+  () => [],
+);
+
+const SubtaskSchema = v.looseObject({
+  id: IdSchema,
+  title: v.optional(v.string(), ''),
+  done: FlagSchema,
+  order: v.optional(IntegerSchema, 0),
+  timeEntries: TimeEntriesSchema,
+});
+
+const TaskSchema = v.looseObject({
+  id: IdSchema,
+  title: v.custom<string>(isTitle),
+  done: FlagSchema,
+  doneAt: v.nullish(InstantSchema, null),
+  notesHtml: v.optional(v.custom<string>(isNotesHtml), ''),
+  subtasks: v.optional(v.array(SubtaskSchema), () => []),
+  dueAt: v.nullish(
+    v.custom<string>((value) => isInstant(value) || isDate(value)),
+    null,
+  ),
+  reminderMinutesBefore: v.nullish(IntegerSchema, null),
+  urgent: FlagSchema,
+  important: FlagSchema,
+  order: v.optional(IntegerSchema, 0),
+  timeEntries: TimeEntriesSchema,
+  repeat: v.optional(v.picklist(TASK_REPEATS)),
+  recurrenceStartDate: v.optional(v.custom<string>(isDate)),
+});
+
+export const ListFileSchema: v.GenericSchema<unknown, ListFile> = v.looseObject({
+  formatVersion: v.literal(LIST_FORMAT_VERSION),
+  id: IdSchema,
+  name: v.optional(v.string(), ''),
+  locked: FlagSchema,
+  theme: v.optional(v.string(), ''),
+  createdAt: InstantSchema,
+  updatedAt: InstantSchema,
+  tasks: v.optional(v.array(TaskSchema), () => []),
+});

@@ -1,0 +1,36 @@
+import type { ConflictResolution, DocumentState } from '@Domain/documentState';
+import type { ListFile, ListKey } from '@Domain/list';
+import type { ReadableStore } from './store';
+
+export interface DocumentsState {
+  /** The lists that are open or have unsaved edits. */
+  documents: Readonly<Record<ListKey, DocumentState>>;
+}
+
+/** The content of lists. */
+export interface DocumentsStore extends ReadableStore<DocumentsState> {
+  /** Loads the list and keeps it in `documents` until the returned function is called. */
+  openList: (listKey: ListKey) => () => void;
+  /** Resolves to the current content, including unsaved edits, without retaining it. */
+  readList: (listKey: ListKey) => Promise<ListFile>;
+  /** Like `readList`, but as file content. An unreadable file is returned byte for byte. */
+  readListBytes: (listKey: ListKey) => Promise<Uint8Array>;
+  /**
+   * Applies `update` once, synchronously if the list is loaded, sets `updatedAt` and schedules a
+   * write. Rejects, changing nothing, if the list cannot be read or the result is not a valid file.
+   */
+  editList: (listKey: ListKey, update: (list: ListFile) => ListFile) => Promise<void>;
+  /** Resolves once the edits so far survive process death, in the file or else in app storage. */
+  saveList: (listKey: ListKey) => Promise<void>;
+  /** Calls `saveList` for every list with unsaved edits. */
+  flushPendingWrites: () => Promise<void>;
+  /** Reads the file again and writes any unsaved edits. The outcome is in the list's state. */
+  retrySave: (listKey: ListKey) => Promise<void>;
+  resolveConflict: (listKey: ListKey, resolution: ConflictResolution) => Promise<void>;
+}
+
+const LOADING_DOCUMENT: DocumentState = { status: 'loading' };
+
+export function selectDocument(state: DocumentsState, listKey: ListKey): DocumentState {
+  return state.documents[listKey] ?? LOADING_DOCUMENT;
+}
