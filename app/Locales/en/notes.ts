@@ -1,1 +1,32 @@
-export const notes = {};
+export const notes = {
+  title: 'Notes',
+  add: 'Add notes',
+  edit: 'Edit notes',
+  showAll: 'Show all',
+  placeholder: 'Details, checklists, links…',
+  redo: 'Redo',
+  toolbar: 'Formatting',
+  formats: {
+    bold: 'Bold',
+    italic: 'Italic',
+    bulletList: 'Bullet list',
+    orderedList: 'Numbered list',
+    checklist: 'Checklist',
+  },
+  link: {
+    label: 'Link',
+    addTitle: 'Add a link',
+    editTitle: 'Edit link',
+    address: 'Web address, email or phone',
+    placeholder: 'example.com',
+    invalid: 'Enter a web address, an email address or a phone number',
+    remove: 'Remove link',
+    open: 'Open %{url}',
+    openFailed: "Can't open the link",
+    unsupported: 'Sheaf opens only web, email and phone links',
+  },
+  tooLong: {
+    title: 'Notes are over the 200 KB limit',
+    description: "Your latest changes aren't saved. Shorten the notes or undo.",
+  },
+};
