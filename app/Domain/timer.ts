@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { TimeEntry, TimerMode } from './list';
+import type { ProFeature } from './proFeature';
 
 export const POMODORO_SECONDS = 1500;
 
@@ -68,4 +69,10 @@ export function resumeTimer(timer: ActiveTimer, now: Date): ActiveTimer {
 
 export function buildTimeEntry(timer: ActiveTimer, now: Date): TimeEntry {
   return { startedAt: timer.startedAt, seconds: getElapsedSeconds(timer, now), mode: timer.mode };
+}
+
+/** Returns null for the stopwatch on a task, which is free. */
+export function getTimerProFeature(mode: TimerMode, subtaskId: string | null): ProFeature | null {
+  if (subtaskId !== null) return 'subtaskTimers';
+  return mode === 'pomodoro' ? 'pomodoro' : null;
 }

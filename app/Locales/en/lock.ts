@@ -22,9 +22,8 @@ export const lock = {
   gate: {
     lockedTitle: 'This list is locked',
     lockedDescription: 'Use your face, fingerprint or passcode to open it.',
-    unlock: 'Unlock',
     unreadableTitle: "Can't read this list",
-    unreadableNote: 'The file has not been changed.',
+    earlierVersions: 'Earlier versions',
     missingTitle: 'This list is no longer here',
     missingDescription: 'Its file was moved or deleted.',
     backToLists: 'Back to Lists',

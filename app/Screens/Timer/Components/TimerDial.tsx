@@ -1,0 +1,128 @@
+import { AppText } from '@Components/AppText';
+import { ProgressRing } from '@Components/ProgressRing';
+import { RadialGlow } from '@Components/RadialGlow';
+import { DURATION_MS } from '@Constants/layout';
+import { TEXT_STYLES } from '@Constants/typography';
+import { useTheme } from '@Contexts/ThemeContext';
+import { toTimeOfDay } from '@Domain/calendarDate';
+import type { TimerMode } from '@Domain/list';
+import {
+  type ActiveTimer,
+  getDisplaySeconds,
+  getPomodoroEndTime,
+  POMODORO_SECONDS,
+} from '@Domain/timer';
+import { useElapsedSeconds } from '@Hooks/useElapsedSeconds';
+import { formatTime } from '@Locales/formatDate';
+import { formatDuration, formatTimerDigits } from '@Locales/formatDuration';
+import { getText } from '@Locales/getText';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+const DIAL_SIZE = 300;
+/** The window at which the dial has its full size. */
+const FULL_SIZE_WINDOW = { width: 380, height: 800 };
+const HOUR_DIGITS_SCALE = 0.72;
+/** Text inside the ring cannot wrap or scroll. */
+const MAX_FONT_SCALE = 1.15;
+const CHECK_ANIMATION = ZoomIn.duration(DURATION_MS.long);
+
+function useDialScale(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.min(1, width / FULL_SIZE_WINDOW.width, height / FULL_SIZE_WINDOW.height);
+}
+
+function describeTimer(timer: ActiveTimer | null): string {
+  if (!timer) return getText('timer.ready');
+  if (timer.state === 'paused') return getText('timer.paused');
+  const endTime = getPomodoroEndTime(timer);
+  const time = formatTime(toTimeOfDay(endTime ?? new Date(timer.startedAt)));
+  return getText(endTime ? 'timer.endsAt' : 'timer.startedAt', { time });
+}
+
+interface TimerDialProps {
+  mode: TimerMode;
+  /** Null before the start. */
+  timer: ActiveTimer | null;
+}
+
+/** The ring empties over a Pomodoro, and fills once a minute for the stopwatch. */
+export function TimerDial({ mode, timer }: TimerDialProps): ReactElement {
+  const seconds = getDisplaySeconds(mode, useElapsedSeconds(timer));
+  const digitScale = useDialScale() * (seconds < secondsInHour ? 1 : HOUR_DIGITS_SCALE);
+  const { fontSize, lineHeight } = TEXT_STYLES.timer;
+  const progress =
+    mode === 'pomodoro'
+      ? seconds / POMODORO_SECONDS
+      : (seconds % secondsInMinute) / secondsInMinute;
+
+  return (
+    <Dial progress={progress} isPaused={timer?.state === 'paused'}>
+      <AppText
+        role="timer"
+        variant="timer"
+        isTabular
+        style={{ fontSize: fontSize * digitScale, lineHeight: lineHeight * digitScale }}
+      >
+        {formatTimerDigits(seconds)}
+      </AppText>
+      <AppText isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {describeTimer(timer)}
+      </AppText>
+    </Dial>
+  );
+}
+
+export function FinishedDial(): ReactElement {
+  const { colors } = useTheme();
+  const scale = useDialScale();
+  return (
+    <Dial progress={1}>
+      <Animated.View entering={CHECK_ANIMATION}>
+        <Check size={72 * scale} strokeWidth={2.5} color={colors.accent} />
+      </Animated.View>
+      <AppText
+        role="alert"
+        variant={scale < 1 ? 'cardTitle' : 'header'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {getText('timer.finished')}
+      </AppText>
+      <AppText isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.finishedCaption}>
+        {getText('timer.added', { duration: formatDuration(POMODORO_SECONDS) })}
+      </AppText>
+    </Dial>
+  );
+}
+
+interface DialProps {
+  progress: number;
+  isPaused?: boolean;
+  children: ReactNode;
+}
+
+function Dial({ progress, isPaused, children }: DialProps): ReactElement {
+  const { colors } = useTheme();
+  const scale = useDialScale();
+  return (
+    <View style={styles.dial}>
+      {!isPaused && <RadialGlow size={1.8 * DIAL_SIZE * scale} />}
+      <ProgressRing
+        progress={progress}
+        size={DIAL_SIZE * scale}
+        strokeWidth={14 * scale}
+        color={isPaused ? colors.textSecondary : colors.primary}
+      >
+        {children}
+      </ProgressRing>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { alignItems: 'center', justifyContent: 'center' },
+  finishedCaption: { marginTop: 2, marginBottom: 24 },
+});
