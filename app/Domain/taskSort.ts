@@ -1,0 +1,47 @@
+import { toLocalInstant } from './calendarDate';
+import { hasDueTime } from './dueAt';
+import { compareByOrder } from './itemOrder';
+import type { Task } from './list';
+
+export const TASK_SORTS = ['manual', 'title', 'dueDate'] as const;
+
+export type TaskSort = (typeof TASK_SORTS)[number];
+export type TaskComparator = (first: Task, second: Task) => number;
+
+const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+function compareByTitle(first: Task, second: Task): number {
+  return titleCollator.compare(first.title, second.title) || compareByOrder(first, second);
+}
+
+/** A date with no time sorts after that day's times; a task with no date sorts last. */
+function getDueTimestamp({ dueAt }: Task): number {
+  if (dueAt === null) return Number.MAX_SAFE_INTEGER;
+  return hasDueTime(dueAt) ? Date.parse(dueAt) : toLocalInstant(dueAt, '23:59').getTime() + 1;
+}
+
+function getDoneTimestamp({ doneAt }: Task): number {
+  return doneAt === null ? 0 : Date.parse(doneAt);
+}
+
+/** Compares by a numeric key, computed once per task, and then by manual order. */
+function createKeyComparator(computeKey: (task: Task) => number): TaskComparator {
+  const keyCache = new WeakMap<Task, number>();
+  function getKey(task: Task): number {
+    let key = keyCache.get(task);
+    if (key === undefined) {
+      key = computeKey(task);
+      keyCache.set(task, key);
+    }
+    return key;
+  }
+  return (first, second) => getKey(first) - getKey(second) || compareByOrder(first, second);
+}
+
+export const TASK_COMPARATORS: Record<TaskSort, TaskComparator> = {
+  manual: compareByOrder,
+  title: compareByTitle,
+  dueDate: createKeyComparator(getDueTimestamp),
+};
+
+export const compareByLatestDone = createKeyComparator((task) => -getDoneTimestamp(task));
