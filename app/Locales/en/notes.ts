@@ -28,5 +28,6 @@ export const notes = {
   tooLong: {
     title: 'Notes are over the 200 KB limit',
     description: "Your latest changes aren't saved. Shorten the notes or undo.",
+    discard: 'The notes are too long to save. Leaving keeps the last version that fit.',
   },
 };

@@ -1,5 +1,6 @@
 export const taskDetail = {
   title: 'Title',
+  unsavedTitle: 'The title you typed is too long to save.',
   done: 'Task done',
   urgent: 'Urgent',
   important: 'Important',
@@ -38,7 +39,6 @@ export const taskDetail = {
     durationBefore: '%{duration} before',
     daysBefore: { one: '1 day before', other: '%{count} days before' },
     past: 'This time has passed',
-    permissionFailed: "Can't ask to send notifications",
   },
   subtasks: {
     title: 'Subtasks',
@@ -57,6 +57,7 @@ export const taskDetail = {
     label: 'Task options',
     move: 'Move to another list',
     moveTitle: 'Move to',
+    moved: 'Moved to %{name}',
     moveFailed: "Can't move the task",
     delete: 'Delete task',
   },

@@ -1,0 +1,56 @@
+import { useStores } from '@Contexts/StoresContext';
+import { exceedsByteLimit, MAX_NOTES_BYTES } from '@Domain/limits';
+import type { ListKey, Task } from '@Domain/list';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+
+/** One mount of the editor, which reads its content only once. */
+interface EditorSession {
+  id: number;
+  initialHtml: string;
+}
+
+interface NotesDraft {
+  session: EditorSession;
+  /** Whether the editor holds more than can be saved. The task keeps the last content that fit. */
+  isTooLong: boolean;
+  changeHtml: (html: string) => void;
+  /** Starts a new session with the editor's last content. */
+  restartSession: () => void;
+}
+
+/** Saves each edit to `task`, and starts a new session when its notes change from elsewhere. */
+export function useNotesDraft(listKey: ListKey, { id: taskId, notesHtml }: Task): NotesDraft {
+  const { tasks } = useStores();
+  const [session, setSession] = useState<EditorSession>({ id: 0, initialHtml: notesHtml });
+  const [isTooLong, setIsTooLong] = useState(false);
+  const editorHtml = useRef(notesHtml);
+  const savedHtml = useRef(notesHtml);
+
+  const changeHtml = useCallback(
+    (html: string) => {
+      const exceedsLimit = exceedsByteLimit(html, MAX_NOTES_BYTES);
+      editorHtml.current = html;
+      setIsTooLong(exceedsLimit);
+      if (exceedsLimit) return;
+      savedHtml.current = html;
+      tasks.updateTask(listKey, taskId, (task) => ({ ...task, notesHtml: html }));
+    },
+    [listKey, taskId, tasks],
+  );
+
+  const restartSession = useCallback(() => {
+    const initialHtml = editorHtml.current;
+    setSession(({ id }) => ({ id: id + 1, initialHtml }));
+    setIsTooLong(exceedsByteLimit(initialHtml, MAX_NOTES_BYTES));
+  }, []);
+
+  // After a reload or merge, the next keystroke in a stale editor would overwrite the new notes.
+  useLayoutEffect(() => {
+    if (notesHtml === savedHtml.current) return;
+    savedHtml.current = notesHtml;
+    editorHtml.current = notesHtml;
+    restartSession();
+  }, [notesHtml, restartSession]);
+
+  return { session, isTooLong, changeHtml, restartSession };
+}

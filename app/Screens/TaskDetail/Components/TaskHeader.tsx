@@ -1,0 +1,29 @@
+import { AppText } from '@Components/AppText';
+import { BackButton } from '@Components/BackButton';
+import { ScreenHeader } from '@Components/ScreenHeader';
+import type { TaskProps } from '@Components/TaskGate';
+import { useStores } from '@Contexts/StoresContext';
+import { selectEntry } from '@Stores/libraryStore';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { TaskMenu } from './TaskMenu';
+
+export function TaskHeader({ listKey, task }: TaskProps): ReactElement {
+  const listName = useStore(useStores().library, (state) => selectEntry(state, listKey)?.name);
+  return (
+    <ScreenHeader
+      leading={
+        <>
+          <BackButton />
+          <AppText weight="medium" isSecondary numberOfLines={1} style={styles.listName}>
+            {listName}
+          </AppText>
+        </>
+      }
+      trailing={<TaskMenu listKey={listKey} task={task} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ listName: { flex: 1 } });
