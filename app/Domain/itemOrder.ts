@@ -1,5 +1,5 @@
 /** The gap left between new items, so that a later move usually changes only the moved item. */
-const ORDER_STEP = 1024;
+export const ORDER_STEP = 1024;
 
 interface OrderedItem {
   id: string;

@@ -1,4 +1,4 @@
-import type { Chrono, ParsedComponents } from 'chrono-node/en';
+import type { Chrono, ParsedResult } from 'chrono-node/en';
 import { toCalendarDate, toTimeOfDay } from './calendarDate';
 import { buildDueAt } from './dueAt';
 import { findDatePhrase } from './quickAddDatePhrase';
@@ -19,7 +19,7 @@ function loadParser(): Chrono {
   return casual;
 }
 
-function resolvePhrase(phrase: string, now: Date): ParsedComponents | null {
+function resolvePhrase(phrase: string, now: Date): ParsedResult['start'] | null {
   const explicitPhrase = AFTERNOON_TIME_PATTERN.test(phrase) ? `${phrase}pm` : phrase;
   const [result] = loadParser().parse(explicitPhrase, now, { forwardDate: true });
   if (!result) return null;

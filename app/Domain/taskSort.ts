@@ -2,16 +2,15 @@ import { toLocalInstant } from './calendarDate';
 import { hasDueTime } from './dueAt';
 import { compareByOrder } from './itemOrder';
 import type { Task } from './list';
+import { compareText } from './textOrder';
 
 export const TASK_SORTS = ['manual', 'title', 'dueDate'] as const;
 
 export type TaskSort = (typeof TASK_SORTS)[number];
 export type TaskComparator = (first: Task, second: Task) => number;
 
-const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
-
 function compareByTitle(first: Task, second: Task): number {
-  return titleCollator.compare(first.title, second.title) || compareByOrder(first, second);
+  return compareText(first.title, second.title) || compareByOrder(first, second);
 }
 
 /** A date with no time sorts after that day's times; a task with no date sorts last. */

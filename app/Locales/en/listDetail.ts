@@ -29,10 +29,9 @@ export const listDetail = {
     focused: '%{duration} focused',
     reopen: 'Reopen',
     delete: 'Delete task',
-    moveToList: 'Move to another list',
     move: 'Move %{title}',
   },
-  sort: { title: 'Sort by', manual: 'My order', byTitle: 'Title', dueDate: 'Due date' },
+  sort: { label: 'Sort by', manual: 'My order', title: 'Title', dueDate: 'Due date' },
   reorder: {
     title: 'Reorder tasks',
     hint: 'Hold a task and drag it, or tap its arrows.',
@@ -57,9 +56,7 @@ export const listDetail = {
   messages: {
     taskCompleted: 'Task completed',
     taskDeleted: 'Task deleted',
-    taskMoved: 'Moved to %{name}',
     subtaskDeleted: 'Subtask deleted',
     editFailed: "Can't change this list",
-    moveFailed: "Can't move the task",
   },
 };

@@ -1,0 +1,20 @@
+import { useStores } from '@Contexts/StoresContext';
+import { useProGate } from '@Hooks/useProGate';
+import { type ListView, selectListView } from '@Stores/listViewsStore';
+import { useStore } from 'zustand';
+
+interface ListViewState {
+  view: ListView;
+  updateView: (changes: Partial<ListView>) => void;
+}
+
+/** Without Pro the layout is always the list. The stored choice returns with Pro. */
+export function useListView(listId: string): ListViewState {
+  const { listViews } = useStores();
+  const { isPro } = useProGate();
+  const storedView = useStore(listViews, (state) => selectListView(state, listId));
+  return {
+    view: isPro ? storedView : { ...storedView, layout: 'list' },
+    updateView: (changes) => listViews.updateListView(listId, changes),
+  };
+}
