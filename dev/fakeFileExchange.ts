@@ -5,6 +5,7 @@ import {
   type OutgoingFile,
 } from '@Services/FileExchange/fileExchange';
 import { convertToBytes, convertToText, type FileContent } from './fakeFileTree';
+import { createUrlSource } from './urlSource';
 
 export interface FakeExternalFile {
   name: string;
@@ -27,9 +28,8 @@ export function createFakeFileExchange(): FakeFileExchange {
   const sharedFiles: OutgoingFile[] = [];
   const deletedCopyNames: string[] = [];
   const filesByUrl = new Map<string, FakeExternalFile>();
+  const { subscribeToUrls, emitUrl } = createUrlSource();
   let pickedFile: FakeExternalFile | null = null;
-  let urlListener: ((url: string) => void) | null = null;
-  let launchUrl: string | null = null;
 
   function openFile(
     { name, content, byteCount }: FakeExternalFile,
@@ -53,14 +53,7 @@ export function createFakeFileExchange(): FakeFileExchange {
       sharedFiles.push(file);
     },
     pickFile: async (maxBytes) => pickedFile && openFile(pickedFile, maxBytes),
-    subscribeToFileUrls: (listener) => {
-      urlListener = listener;
-      if (launchUrl !== null) listener(launchUrl);
-      launchUrl = null;
-      return () => {
-        urlListener = null;
-      };
-    },
+    subscribeToFileUrls: subscribeToUrls,
     openFileUrl: async (url, maxBytes) => {
       const file = filesByUrl.get(url);
       if (!file) throw new Error(`No fake file: url="${url}"`);
@@ -72,8 +65,7 @@ export function createFakeFileExchange(): FakeFileExchange {
     receiveFile: (file) => {
       const url = `content://fake/${filesByUrl.size}`;
       filesByUrl.set(url, file);
-      if (urlListener) urlListener(url);
-      else launchUrl = url;
+      emitUrl(url);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { getBaseName, getParentPath } from '@Domain/path';
 import { type FileEntry, type FileStore, FileStoreError } from '@Services/Storage/fileStore';
 import {
   createFakeFileTree,
@@ -44,14 +45,6 @@ const DEFAULT_BEHAVIOR: FakeFileBehavior = {
   hasAtomicWrite: true,
   isCaseInsensitive: false,
 };
-
-function getParentPath(path: string): string {
-  return path.slice(0, Math.max(0, path.lastIndexOf('/')));
-}
-
-function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
 
 function buildEntry(path: string, { kind, size, modifiedAt, isDownloaded }: FakeNode): FileEntry {
   return { name: getBaseName(path), kind, size, modifiedAt, isDownloaded };
@@ -116,6 +109,7 @@ export function createFakeFileStore({
     }
     requireNode(getParentPath(path), 'directory');
     assertDownloaded(path);
+    if (tree.getNode(path)?.kind === 'directory') throw new FileStoreError('alreadyExists', path);
     if (!behavior.hasAtomicWrite) {
       await runStep(() => tree.putFile(path, ''));
       await runStep(() => tree.putFile(path, content.slice(0, content.length / 2)));

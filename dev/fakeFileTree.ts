@@ -1,3 +1,4 @@
+import { getParentPath, ROOT_PATH } from '@Domain/path';
 import type { FileEntry } from '@Services/Storage/fileStore';
 import { strFromU8, strToU8 } from 'fflate';
 
@@ -51,7 +52,7 @@ export function createFakeFileTree(nodes: FakeNodes, rootName: string): FakeFile
   let lastModifiedAt = 0;
 
   function getNode(path: string): FakeNode | undefined {
-    return path === '' ? DIRECTORY_NODE : nodes.get(keyPrefix + path);
+    return path === ROOT_PATH ? DIRECTORY_NODE : nodes.get(keyPrefix + path);
   }
 
   function requireNode(path: string): FakeNode {
@@ -61,7 +62,7 @@ export function createFakeFileTree(nodes: FakeNodes, rootName: string): FakeFile
   }
 
   function putNode(path: string, node: FakeNode): void {
-    putDirectory(path.split('/').slice(0, -1).join('/'));
+    putDirectory(getParentPath(path));
     nodes.set(keyPrefix + path, node);
   }
 

@@ -1,0 +1,8 @@
+import { describeFileStoreContract } from '../tests/support/storage/fileStoreContract';
+import { createFakeFileStore } from './fakeFileStore';
+
+describeFileStoreContract('fake', () => createFakeFileStore());
+
+describeFileStoreContract('case-insensitive fake with in-place writes', () =>
+  createFakeFileStore({ isCaseInsensitive: true, hasAtomicWrite: false }),
+);
