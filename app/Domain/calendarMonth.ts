@@ -39,15 +39,19 @@ export function countMonthsBetween(startDate: CalendarDate, endDate: CalendarDat
   return toEpochMonth(endDate) - toEpochMonth(startDate);
 }
 
-/** Returns the whole weeks that cover `startDate` through `endDate`. Weekday index 0 is Sunday. */
+/** `firstWeekdayIndex` is 0 for Sunday through 6 for Saturday. */
+export function getWeekStart(date: CalendarDate, firstWeekdayIndex: number): CalendarDate {
+  const dayOffset = (getWeekdayIndex(date) - firstWeekdayIndex + daysInWeek) % daysInWeek;
+  return addCalendarDays(date, -dayOffset);
+}
+
+/** Returns the whole weeks that cover `startDate` through `endDate`. */
 export function listWeeks(
   startDate: CalendarDate,
   endDate: CalendarDate,
   firstWeekdayIndex: number,
 ): CalendarDate[][] {
-  const leadingDayCount =
-    (getWeekdayIndex(startDate) - firstWeekdayIndex + daysInWeek) % daysInWeek;
-  const firstDate = addCalendarDays(startDate, -leadingDayCount);
+  const firstDate = getWeekStart(startDate, firstWeekdayIndex);
   const weekCount = Math.floor(countDaysBetween(firstDate, endDate) / daysInWeek) + 1;
   return Array.from({ length: weekCount }, (_, weekIndex) =>
     listCalendarDates(addCalendarDays(firstDate, weekIndex * daysInWeek), daysInWeek),

@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   type CalendarDate,
   countDaysBetween,
+  listCalendarDates,
   type TimeOfDay,
   toCalendarDate,
 } from './calendarDate';
@@ -14,6 +15,10 @@ export const COMPLETION_RATE_DAY_COUNT = 30;
 export interface Checkin {
   date: CalendarDate;
   count: number;
+}
+
+export interface HabitDay extends Checkin {
+  isMet: boolean;
 }
 
 export interface Habit {
@@ -49,10 +54,23 @@ export function getCheckinCount(habit: Habit, date: CalendarDate): number {
   return findCheckin(habit, date)?.count ?? 0;
 }
 
-/** Indexes the counts on or after `startDate` by date, for views that show many dates. */
+/** Indexes the counts on or after `startDate` by date. */
 export function getCheckinCounts(habit: Habit, startDate: CalendarDate): Map<CalendarDate, number> {
   const checkins = habit.checkins.filter((checkin) => checkin.date >= startDate);
   return new Map(checkins.map(({ date, count }) => [date, count]));
+}
+
+/** Lists every date from `startDate` through `endDate`, in one pass over the check-ins. */
+export function listHabitDays(
+  habit: Habit,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): HabitDay[] {
+  const countsByDate = getCheckinCounts(habit, startDate);
+  return listCalendarDates(startDate, countDaysBetween(startDate, endDate) + 1).map((date) => {
+    const count = countsByDate.get(date) ?? 0;
+    return { date, count, isMet: count >= habit.targetPerDay };
+  });
 }
 
 export function isHabitMet(habit: Habit, date: CalendarDate): boolean {
@@ -115,9 +133,8 @@ export function getCompletionRate(habit: Habit, today: CalendarDate): number {
   );
   const ageInDays = Math.max(countDaysBetween(firstDate, today), 0) + 1;
   const dayCount = Math.min(ageInDays, COMPLETION_RATE_DAY_COUNT);
-  const startDate = addCalendarDays(today, 1 - dayCount);
-  const metDates = [...getMetDates(habit)].filter((date) => date >= startDate && date <= today);
-  return metDates.length / dayCount;
+  const days = listHabitDays(habit, addCalendarDays(today, 1 - dayCount), today);
+  return days.filter((day) => day.isMet).length / dayCount;
 }
 
 /**

@@ -1,0 +1,52 @@
+import { AddTrackerButton } from '@Components/AddTrackerButton';
+import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
+import type { Countdown } from '@Domain/countdown';
+import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CountdownCard } from './CountdownCard';
+import { HeroCountdownCard } from './HeroCountdownCard';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.35;
+
+interface CountdownGridProps {
+  countdowns: Countdown[];
+  onSelect: (countdownId: string) => void;
+  onAdd: () => void;
+}
+
+/** Shows the first of `countdowns` as a large card, and the others in a grid. */
+export function CountdownGrid({ countdowns, onSelect, onAdd }: CountdownGridProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const { fontScale } = useWindowDimensions();
+  const [nearestCountdown, ...otherCountdowns] = countdowns;
+
+  return (
+    <FlashList
+      data={otherCountdowns}
+      numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+      keyExtractor={(countdown) => countdown.id}
+      renderItem={({ item }) => <CountdownCard countdown={item} onPress={onSelect} />}
+      // The default follows the first visible card, and would scroll when a completion reorders it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        nearestCountdown && (
+          <HeroCountdownCard
+            key={nearestCountdown.id}
+            countdown={nearestCountdown}
+            onPress={onSelect}
+          />
+        )
+      }
+      ListHeaderComponentStyle={styles.cell}
+      ListFooterComponent={
+        <AddTrackerButton kind="countdown" activeCount={countdowns.length} onPress={onAdd} />
+      }
+      ListFooterComponentStyle={styles.cell}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - CARD_GAP / 2, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cell: { padding: CARD_GAP / 2 } });

@@ -1,0 +1,69 @@
+import { AppText } from '@Components/AppText';
+import type { CalendarDate } from '@Domain/calendarDate';
+import { getMonthEnd, listWeeks } from '@Domain/calendarMonth';
+import { type Habit, listHabitDays } from '@Domain/habit';
+import { useToday } from '@Hooks/useToday';
+import { formatDate, getFirstWeekdayIndex } from '@Locales/formatDate';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CalendarDay } from './CalendarDay';
+
+interface MonthGridProps {
+  habit: Habit;
+  monthStart: CalendarDate;
+  outlinedDate: CalendarDate;
+  onPressDate: (date: CalendarDate) => void;
+}
+
+export function MonthGrid({
+  habit,
+  monthStart,
+  outlinedDate,
+  onPressDate,
+}: MonthGridProps): ReactElement {
+  const today = useToday();
+  const monthEnd = getMonthEnd(monthStart);
+  const weeks = listWeeks(monthStart, monthEnd, getFirstWeekdayIndex());
+  const days = listHabitDays(habit, monthStart, monthEnd);
+
+  function renderCell(date: CalendarDate): ReactElement {
+    const day = days.find((monthDay) => monthDay.date === date);
+    return (
+      <View key={date} style={styles.column}>
+        {day && (
+          <CalendarDay
+            habit={habit}
+            day={day}
+            isOutlined={date === outlinedDate}
+            disabled={date > today}
+            onPress={() => onPressDate(date)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
+        {weeks[0]?.map((date) => (
+          <AppText key={date} variant="micro" isSecondary isCentered style={styles.column}>
+            {formatDate(date, 'weekdayInitial')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.row}>
+          {week.map(renderCell)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: 12, paddingBottom: 8 },
+  row: { flexDirection: 'row' },
+  weekdays: { paddingBottom: 4 },
+  column: { flex: 1 },
+});

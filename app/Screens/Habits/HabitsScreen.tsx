@@ -1,0 +1,50 @@
+import { AddTrackerButton } from '@Components/AddTrackerButton';
+import { HabitFormSheet } from '@Components/HabitFormSheet';
+import { ScreenLayout } from '@Components/ScreenLayout';
+import { TabHeader } from '@Components/TabHeader';
+import { TrackerEmptyState } from '@Components/TrackerEmptyState';
+import { TrackerFileGate } from '@Components/TrackerFileGate';
+import { SCREEN_MARGIN } from '@Constants/layout';
+import { useStores } from '@Contexts/StoresContext';
+import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { useTrackerLimit } from '@Hooks/useTrackerLimit';
+import { getText } from '@Locales/getText';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+import { HabitCard } from './Components/HabitCard';
+import { HabitsSummary } from './Components/HabitsSummary';
+
+export function HabitsScreen(): ReactElement {
+  const habits = useStore(useStores().habits, (state) => state.habits);
+  const paddingBottom = useBottomPadding();
+  const checkTrackerLimit = useTrackerLimit();
+  const [isAdding, setIsAdding] = useState(false);
+
+  function openAddForm(): void {
+    checkTrackerLimit('habit', () => setIsAdding(true));
+  }
+
+  return (
+    <ScreenLayout>
+      <TabHeader title={getText('common.tabs.Habits')} />
+      <TrackerFileGate kind="habit">
+        {habits.length === 0 ? (
+          <TrackerEmptyState kind="habit" onAdd={openAddForm} />
+        ) : (
+          <FlashList
+            data={habits}
+            keyExtractor={(habit) => habit.id}
+            renderItem={({ item }) => <HabitCard habit={item} />}
+            ListHeaderComponent={<HabitsSummary habits={habits} />}
+            ListFooterComponent={
+              <AddTrackerButton kind="habit" activeCount={habits.length} onPress={openAddForm} />
+            }
+            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+          />
+        )}
+      </TrackerFileGate>
+      {isAdding && <HabitFormSheet onClose={() => setIsAdding(false)} />}
+    </ScreenLayout>
+  );
+}
