@@ -16,6 +16,6 @@ export function isJsonEqual(first: unknown, second: unknown): boolean {
   if (!isJsonObject(first) || !isJsonObject(second)) return false;
   return (
     Object.keys(first).every((key) => isJsonEqual(first[key], second[key])) &&
-    Object.keys(second).every((key) => key in first || second[key] === undefined)
+    Object.keys(second).every((key) => Object.hasOwn(first, key) || second[key] === undefined)
   );
 }

@@ -39,3 +39,8 @@ export function parseVersionedJson(text: string): object {
   }
   return value;
 }
+
+/** Returns compact JSON that `parseVersionedJson` reads, for files in app storage. */
+export function formatVersionedJson(content: object): string {
+  return JSON.stringify({ formatVersion: LIST_FORMAT_VERSION, ...content });
+}

@@ -27,3 +27,7 @@ export function exceedsByteLimit(text: string, maxBytes: number): boolean {
 export function assertDirectoryDepth(depth: number): void {
   if (depth > MAX_DIRECTORY_DEPTH) throw new LimitError('directoryDepth');
 }
+
+export function isNotesTooLong(notesHtml: string): boolean {
+  return exceedsByteLimit(notesHtml, MAX_NOTES_BYTES);
+}

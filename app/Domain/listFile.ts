@@ -12,6 +12,9 @@ import { formatListText } from './listFileText';
 
 export { ListFileError };
 
+/** A high estimate of the file size of a list, in bytes, by its `tasks` array. */
+const sizeEstimates = new WeakMap<Task[], number>();
+
 function assertTextSize(text: string): void {
   if (exceedsByteLimit(text, MAX_LIST_BYTES)) throw new ListFileError({ kind: 'tooLarge' });
 }
@@ -41,6 +44,18 @@ function assertUniqueIds(tasks: Task[]): void {
   });
 }
 
+/** valibot's loose objects drop these unknown keys, which are harmless, along with `__proto__`. */
+const DROPPED_KEY_PATTERN = /"(?:constructor|prototype)"\s*:/;
+
+function restoreDroppedKeys(source: unknown, target: unknown): void {
+  if (source === target || !(typeof source === 'object' && typeof target === 'object')) return;
+  if (source === null || target === null) return;
+  for (const [key, value] of Object.entries(source)) {
+    if (Object.hasOwn(target, key)) restoreDroppedKeys(value, Reflect.get(target, key));
+    else if (key !== '__proto__') Reflect.set(target, key, value);
+  }
+}
+
 /** Throws a `ListFileError` when `text` is not a valid version 1 list. */
 export function parseListFile(text: string): ListFile {
   assertTextSize(text);
@@ -48,6 +63,8 @@ export function parseListFile(text: string): ListFile {
   assertTaskCount(value);
   const list = parseFields(ListFileSchema, value);
   assertUniqueIds(list.tasks);
+  if (DROPPED_KEY_PATTERN.test(text)) restoreDroppedKeys(value, list);
+  sizeEstimates.set(list.tasks, text.length * MAX_BYTES_PER_CODE_UNIT);
   return list;
 }
 
@@ -71,19 +88,16 @@ function findEditedTasks(previousTasks: Task[], tasks: Task[]): Task[] {
 }
 
 /**
- * Throws a `ListFileError` if `parseListFile` would reject `list`, an edit of the valid
- * `previousList`. Takes and returns an upper bound of the file size in bytes, so that only the
- * edited tasks are serialized until that bound reaches the limit.
+ * Throws a `ListFileError` if `parseListFile` would reject the file of `list`. Tasks that are also
+ * in `validTasks` are not validated again, which keeps an edit of a long list quick.
  */
-export function validateListEdit(
-  previousList: ListFile,
-  list: ListFile,
-  previousSizeBound: number,
-): number {
+export function assertValidEdit(validTasks: Task[], list: ListFile): void {
   assertTaskCount(list);
-  const editedPart = { ...list, tasks: findEditedTasks(previousList.tasks, list.tasks) };
+  const editedPart = { ...list, tasks: findEditedTasks(validTasks, list.tasks) };
   assertUniqueIds(parseFields(ListFileSchema, editedPart).tasks);
-  const sizeBound = previousSizeBound + formatListText(editedPart).length * MAX_BYTES_PER_CODE_UNIT;
-  if (sizeBound <= MAX_LIST_BYTES) return sizeBound;
-  return new TextEncoder().encode(serializeListFile(list)).length;
+
+  const addedSize = formatListText(editedPart).length * MAX_BYTES_PER_CODE_UNIT;
+  let size = (sizeEstimates.get(validTasks) ?? Infinity) + addedSize;
+  if (size > MAX_LIST_BYTES) size = new TextEncoder().encode(serializeListFile(list)).length;
+  sizeEstimates.set(list.tasks, size);
 }

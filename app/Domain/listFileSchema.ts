@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { isCalendarDate } from './calendarDate';
-import { exceedsByteLimit, MAX_NOTES_BYTES } from './limits';
+import { isNotesTooLong } from './limits';
 import { LIST_FORMAT_VERSION, type ListFile, TASK_REPEATS, TIMER_MODES } from './list';
 import { findTitleProblem, MAX_TITLE_LENGTH } from './title';
 
@@ -24,7 +24,7 @@ function isTitle(value: unknown): boolean {
 }
 
 function isNotesHtml(value: unknown): boolean {
-  return typeof value === 'string' && !exceedsByteLimit(value, MAX_NOTES_BYTES);
+  return typeof value === 'string' && !isNotesTooLong(value);
 }
 
 // One v.custom call costs a fraction of the equivalent v.pipe on an interpreter.

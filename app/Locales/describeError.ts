@@ -1,3 +1,4 @@
+import { ArchiveError } from '@Domain/archiveError';
 import {
   BYTES_PER_KILOBYTE,
   BYTES_PER_MEGABYTE,
@@ -10,6 +11,7 @@ import {
 } from '@Domain/limits';
 import { type FieldPath, ListFileError, type ListFileProblem } from '@Domain/listFileError';
 import { MAX_TITLE_LENGTH } from '@Domain/title';
+import { FileTooLargeError } from '@Services/FileExchange/fileExchange';
 import { FileStoreError } from '@Services/Storage/fileStore';
 import { getText } from './getText';
 
@@ -64,6 +66,12 @@ function describeProblem(problem: ListFileProblem): string {
 export function describeError(error: unknown): string {
   if (error instanceof ListFileError) return describeProblem(error.problem);
   if (error instanceof FileStoreError) return getText(`errors.fileStore.${error.code}`);
+  if (error instanceof FileTooLargeError) {
+    return getText('errors.fileTooLarge', { maxMegabytes: error.maxBytes / BYTES_PER_MEGABYTE });
+  }
+  if (error instanceof ArchiveError) {
+    return getText(`archive.errors.${error.code}`, { entryName: error.entryName });
+  }
   if (error instanceof LimitError) {
     return getText(`errors.limit.${error.limit}`, {
       maxDepth: MAX_DIRECTORY_DEPTH,

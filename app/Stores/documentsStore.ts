@@ -1,5 +1,12 @@
 import type { ConflictResolution, DocumentState } from '@Domain/documentState';
+import { isJsonEqual } from '@Domain/jsonEquality';
 import type { ListFile, ListKey } from '@Domain/list';
+import { openList, readList, readListBytes, syncOrLocateList } from '@Persistence/Lists/listAccess';
+import { editList, flushPendingWrites, saveList } from '@Persistence/Lists/listEditing';
+import { resolveConflict } from '@Persistence/Lists/listReplacement';
+import { getTrackedList, type LocationSession } from '@Persistence/Lists/locationSession';
+import { commitLibraryChange } from '@Persistence/Lists/sessionStorage';
+import type { StoreApi } from 'zustand/vanilla';
 import type { ReadableStore } from './store';
 
 export interface DocumentsState {
@@ -33,4 +40,43 @@ const LOADING_DOCUMENT: DocumentState = { status: 'loading' };
 
 export function selectDocument(state: DocumentsState, listKey: ListKey): DocumentState {
   return state.documents[listKey] ?? LOADING_DOCUMENT;
+}
+
+/** Sets one list's state, or removes it when `state` is undefined. An equal state notifies nobody. */
+export function setDocumentState(
+  store: StoreApi<DocumentsState>,
+  listKey: ListKey,
+  state: DocumentState | undefined,
+): void {
+  const documents = { ...store.getState().documents };
+  if (isJsonEqual(documents[listKey], state)) return;
+  if (state === undefined) delete documents[listKey];
+  else documents[listKey] = state;
+  store.setState({ documents });
+}
+
+export function createDocumentsStore(
+  store: StoreApi<DocumentsState>,
+  getSession: () => LocationSession,
+): DocumentsStore {
+  return {
+    ...store,
+    openList: (listKey) => {
+      const tracked = getSession().lists.get(listKey);
+      if (tracked !== undefined) return openList(getSession(), tracked);
+      setDocumentState(store, listKey, { status: 'missing' });
+      return () => undefined;
+    },
+    readList: (listKey) => readList(getSession(), listKey),
+    readListBytes: (listKey) => readListBytes(getSession(), listKey),
+    editList: (listKey, update) => editList(getSession(), listKey, update),
+    saveList: async (listKey) => saveList(getSession(), getTrackedList(getSession(), listKey)),
+    flushPendingWrites: () => flushPendingWrites(getSession()),
+    retrySave: async (listKey) => {
+      const session = getSession();
+      await syncOrLocateList(session, getTrackedList(session, listKey));
+      await commitLibraryChange(session);
+    },
+    resolveConflict: (listKey, resolution) => resolveConflict(getSession(), listKey, resolution),
+  };
 }

@@ -7,6 +7,8 @@ import type { ReadableStore, Startable } from './store';
 export interface LibraryState {
   /** While `unavailable`, `entries` are the local copies. While `loading`, they are incomplete. */
   status: 'loading' | 'ready' | 'unavailable';
+  /** The cause, when `status` is `unavailable`. */
+  error: Error | null;
   /** Every directory below the root. */
   directoryPaths: string[];
   /** Ordered by path. An entry keeps its identity until one of its fields changes. */

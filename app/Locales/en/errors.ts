@@ -2,6 +2,7 @@ export const errors = {
   unexpected: 'Something unexpected went wrong. Try again.',
   appStorageFailed: "Can't update Sheaf's backup copies",
   saveFailed: "Can't save your latest changes",
+  fileTooLarge: 'The file is larger than the limit of %{maxMegabytes} MB.',
   fileStore: {
     notFound: 'It was moved or deleted outside Sheaf.',
     alreadyExists: 'That name is already in use here.',

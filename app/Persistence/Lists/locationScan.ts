@@ -1,0 +1,126 @@
+import { getBaseName } from '@Domain/path';
+import type { FileEntry } from '@Services/Storage/fileStore';
+import { recreateList, syncList } from './listSync';
+import { deleteLocalCopy, getDeletedListDetails, setListPath, untrackList } from './listTracking';
+import { getFileStamp, readDirectoryTree } from './locationFiles';
+import { type LocationSession, toError } from './locationSession';
+import { getLockedListIds } from './sessionState';
+import { runLibraryOperation } from './sessionStorage';
+import {
+  createTrackedList,
+  getFileListId,
+  hasErrorCode,
+  hasUnsavedEdits,
+  isInUse,
+  type TrackedList,
+} from './trackedList';
+
+function needsSync(tracked: TrackedList, file: FileEntry): boolean {
+  const isUnchanged = tracked.fileStamp !== null && tracked.fileStamp === getFileStamp(file);
+  return !isUnchanged || tracked.error !== null || isInUse(tracked);
+}
+
+/** Syncs the known lists and removes their files from `filesByPath`. Returns those with no file. */
+async function syncKnownLists(
+  session: LocationSession,
+  filesByPath: Map<string, FileEntry>,
+): Promise<TrackedList[]> {
+  const missingLists: TrackedList[] = [];
+  for (const tracked of session.lists.values()) {
+    const file = filesByPath.get(tracked.path);
+    if (file && needsSync(tracked, file)) await syncList(session, tracked);
+    if (file && !hasErrorCode(tracked, 'notFound')) filesByPath.delete(tracked.path);
+    else missingLists.push(tracked);
+  }
+  return missingLists;
+}
+
+/** Reads files that no known list accounts for, and groups them by list id. */
+async function readNewFiles(
+  session: LocationSession,
+  paths: Iterable<string>,
+): Promise<Map<string | null, TrackedList[]>> {
+  const newListsById = new Map<string | null, TrackedList[]>();
+  for (const path of paths) {
+    const tracked = createTrackedList(path);
+    await syncList(session, tracked);
+    if (hasErrorCode(tracked, 'notFound')) continue;
+    const listId = getFileListId(tracked);
+    const group = newListsById.get(listId) ?? [];
+    group.push(tracked);
+    newListsById.set(listId, group);
+  }
+  return newListsById;
+}
+
+/** Removes and returns the candidate with the same file name as `tracked`, or else the first. */
+function takeMovedFile(tracked: TrackedList, candidates: TrackedList[]): TrackedList | undefined {
+  const index = candidates.findIndex(({ path }) => getBaseName(path) === getBaseName(tracked.path));
+  return candidates.splice(Math.max(index, 0), 1)[0];
+}
+
+async function followMove(
+  session: LocationSession,
+  tracked: TrackedList,
+  path: string,
+): Promise<void> {
+  if (tracked.openCount === 0) session.listener.onPathChange(session, tracked.path, null);
+  await tracked.enqueue(() => setListPath(session, tracked, path));
+  await syncList(session, tracked);
+}
+
+/** The local copy may be the only copy left, so it goes to Recently deleted. */
+async function removeDeletedList(
+  session: LocationSession,
+  tracked: TrackedList,
+  lockedListIds: ReadonlySet<string>,
+): Promise<void> {
+  untrackList(session, tracked);
+  if (tracked.summary === null) return;
+  const copyText = await session.localCopies.readCopy(tracked.summary.id, tracked.path);
+  if (copyText === null) return;
+  const details = getDeletedListDetails(tracked, lockedListIds);
+  await session.deletedLists.addList(details, new TextEncoder().encode(copyText));
+  await deleteLocalCopy(session, tracked);
+}
+
+async function scanFiles(session: LocationSession): Promise<void> {
+  const { directoryPaths, listFilesByPath } = await readDirectoryTree(session.files);
+  const missingLists = await syncKnownLists(session, listFilesByPath);
+  const newListsById = await readNewFiles(session, listFilesByPath.keys());
+  const lockedListIds = getLockedListIds(session);
+
+  session.directoryPaths = new Set(directoryPaths);
+  for (const tracked of missingLists) {
+    const listId = getFileListId(tracked);
+    const movedFile = listId && takeMovedFile(tracked, newListsById.get(listId) ?? []);
+    if (movedFile) await followMove(session, tracked, movedFile.path);
+    else if (hasUnsavedEdits(tracked)) await recreateList(session, tracked);
+    else
+      await removeDeletedList(session, tracked, lockedListIds).catch(
+        session.listener.onBackupError,
+      );
+  }
+  for (const tracked of [...newListsById.values()].flat()) session.lists.set(tracked.key, tracked);
+}
+
+async function runScan(session: LocationSession): Promise<void> {
+  session.queuedScan = null;
+  try {
+    await scanFiles(session);
+    session.status = 'ready';
+    session.error = null;
+  } catch (error) {
+    // A failed listing says nothing about the files, so every known list stays.
+    session.status = 'unavailable';
+    session.error = toError(error);
+    const unsavedLists = [...session.lists.values()].filter(hasUnsavedEdits);
+    await Promise.all(unsavedLists.map((tracked) => syncList(session, tracked)));
+  }
+}
+
+/** Brings the session up to date with the location, and retries every unsaved edit. */
+export function scanLocation(session: LocationSession): Promise<void> {
+  session.queuedScan ??= runLibraryOperation(session, () => runScan(session));
+  return session.queuedScan;
+}

@@ -1,0 +1,135 @@
+import type { ListKey } from '@Domain/list';
+import { getText } from '@Locales/getText';
+import { createDebouncer } from '@Persistence/debouncer';
+import { preloadList } from '@Persistence/Lists/listAccess';
+import { flushBeforeSuspension, flushPendingWrites } from '@Persistence/Lists/listEditing';
+import { copyLists, deleteCopiedLists } from '@Persistence/Lists/locationMove';
+import { scanLocation } from '@Persistence/Lists/locationScan';
+import { createLocationSession, type SessionListener } from '@Persistence/Lists/locationSession';
+import { getSaveError } from '@Persistence/Lists/sessionState';
+import type { KeyValueStore } from '@Services/KeyValue/keyValueStore';
+import type { AppPhase, Lifecycle } from '@Services/Lifecycle/lifecycle';
+import type { Storage } from '@Services/Storage/storage';
+import { createDocumentsStore, type DocumentsStore } from './documentsStore';
+import { createLibraryActions } from './libraryActions';
+import type { LibraryStore } from './libraryStore';
+import { createListPublisher } from './listPublisher';
+import type { MessageStore } from './messageStore';
+import type { SettingsStore } from './settingsStore';
+
+const RETRY_DELAY_MS = 30_000;
+
+interface Dependencies {
+  storage: Storage;
+  keyValueStore: KeyValueStore;
+  lifecycle: Lifecycle;
+  messages: MessageStore;
+  settings: SettingsStore;
+}
+
+interface ListStores {
+  library: LibraryStore;
+  documents: DocumentsStore;
+}
+
+/** Builds both stores over the session of the current location. `library.start` starts both. */
+export function createListStores(dependencies: Dependencies): ListStores {
+  const { storage, keyValueStore, lifecycle, messages, settings } = dependencies;
+  const debouncer = createDebouncer();
+  const publisher = createListPublisher(keyValueStore);
+
+  // A previous location's session can still be finishing operations, which must not be published.
+  const listener: SessionListener = {
+    onListChange: (sourceSession, tracked) => {
+      if (sourceSession !== session) return;
+      publisher.publishList(session, tracked);
+      if (getSaveError(tracked) !== null) debouncer.schedule('retry', RETRY_DELAY_MS, startRefresh);
+    },
+    onLibraryChange: (sourceSession) => {
+      if (sourceSession === session) publisher.publishLibrary(session);
+    },
+    onPathChange: (sourceSession, previousPath, lastListPath) => {
+      if (sourceSession !== session || settings.getState().lastListPath !== previousPath) return;
+      settings.updateSettings({ lastListPath });
+    },
+    onSaveError: (error) => messages.showError(getText('errors.saveFailed'), error),
+    onBackupError: (error) => messages.showError(getText('errors.appStorageFailed'), error),
+  };
+  let session = createLocationSession(
+    storage,
+    settings.getState().storageRoot,
+    debouncer,
+    listener,
+  );
+  let lastListLoad: Promise<ListKey | null> | null = null;
+  let firstScan: Promise<void> | null = null;
+
+  function loadLastList(): Promise<ListKey | null> {
+    const { lastListPath } = settings.getState();
+    lastListLoad ??=
+      lastListPath === null ? Promise.resolve(null) : preloadList(session, lastListPath);
+    return lastListLoad;
+  }
+
+  function waitUntilLoaded(): Promise<void> {
+    firstScan ??= loadLastList().then(() => scanLocation(session));
+    return firstScan;
+  }
+
+  async function refreshLibrary(): Promise<void> {
+    await loadLastList();
+    await scanLocation(session);
+  }
+
+  function startRefresh(): void {
+    const scan = firstScan === null ? waitUntilLoaded() : refreshLibrary();
+    scan.then(session.deletedLists.removeExpiredLists).catch(listener.onBackupError);
+  }
+
+  function handlePhaseChange(phase: AppPhase): void {
+    // On iOS, an app that is closed from the app switcher has only become inactive.
+    if (phase === 'active') startRefresh();
+    else flushBeforeSuspension(session).catch(listener.onSaveError);
+  }
+
+  const library: LibraryStore = {
+    ...publisher.libraryState,
+    ...createLibraryActions(publisher.libraryState, () => session),
+    loadLastList,
+    waitUntilLoaded,
+    refreshLibrary,
+    setLastList: (listKey) =>
+      settings.updateSettings({ lastListPath: session.lists.get(listKey)?.path ?? null }),
+    switchLocation: async (location, { shouldMoveLists, onProgress }) => {
+      await waitUntilLoaded();
+      if (location.storageRoot === settings.getState().storageRoot) {
+        settings.updateSettings(location);
+        await refreshLibrary();
+        return { skippedNames: [] };
+      }
+      const source = session;
+      const target = createLocationSession(storage, location.storageRoot, debouncer, listener);
+      const copies = shouldMoveLists ? await copyLists(source, target.files, onProgress) : null;
+      await flushPendingWrites(source);
+
+      session = target;
+      firstScan = scanLocation(target);
+      const lastListCopy = copies?.get(settings.getState().lastListPath ?? '');
+      settings.updateSettings({ ...location, lastListPath: lastListCopy?.targetPath ?? null });
+      publisher.closeSession(source);
+      await firstScan;
+      return { skippedNames: copies ? await deleteCopiedLists(source, target.files, copies) : [] };
+    },
+    start: () => {
+      const stopDebouncer = debouncer.start();
+      const unsubscribe = lifecycle.subscribeToPhase(handlePhaseChange);
+      startRefresh();
+      return () => {
+        unsubscribe();
+        stopDebouncer();
+      };
+    },
+  };
+
+  return { library, documents: createDocumentsStore(publisher.documentsState, () => session) };
+}
