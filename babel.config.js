@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Rewrites Paper's imports, so that the bundle holds only the components in use.
+  plugins: ['react-native-paper/babel'],
+};

@@ -1,0 +1,3 @@
+import { runExpo } from './runNodeCli';
+
+runExpo(process.argv.slice(2));
