@@ -8,15 +8,10 @@ import { type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { AppText } from './AppText';
-import { SheetSurface } from './SheetSurface';
+import { SheetSurface, type SheetSurfaceProps } from './SheetSurface';
 
-export interface SheetProps {
+export interface SheetProps extends SheetSurfaceProps {
   title?: string;
-  /** Called when the user dismisses the sheet. The caller must then unmount it. */
-  onClose: () => void;
-  /** When set, the sheet stays open, and a backdrop press or Back calls this instead. */
-  onBlockedDismiss?: () => void;
-  children: ReactNode;
 }
 
 /** A bottom sheet with scrolling content. It is open while it is mounted and its screen is focused. */
@@ -29,7 +24,7 @@ export function Sheet({ title, children, ...portalProps }: SheetProps): ReactEle
 }
 
 /** A sheet whose child is one of @gorhom/bottom-sheet's scrollables. */
-export function SheetPortal(surfaceProps: Omit<SheetProps, 'title'>): ReactNode {
+export function SheetPortal(surfaceProps: SheetSurfaceProps): ReactNode {
   const theme = useTheme();
   const navigation = use(NavigationContext);
   const isScreenFocused = useIsScreenFocused();

@@ -17,10 +17,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const ANIMATION_CONFIG = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 const EXIT_ANIMATION = FadeOut.duration(DURATION_MS.short);
 
-interface SheetSurfaceProps {
+export interface SheetSurfaceProps {
+  /** Called when the user dismisses the sheet. The caller must then unmount it. */
   onClose: () => void;
   /** When set, the sheet stays open, and a backdrop press or Back calls this instead. */
   onBlockedDismiss?: () => void;
+  /** Set to false when the content has its own vertical gesture, such as a time wheel. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -28,6 +31,7 @@ interface SheetSurfaceProps {
 export function SheetSurface({
   onClose,
   onBlockedDismiss,
+  isContentDraggable = true,
   children,
 }: SheetSurfaceProps): ReactElement {
   const { colors } = useTheme();
@@ -69,6 +73,7 @@ export function SheetSurface({
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose={!onBlockedDismiss}
+        enableContentPanningGesture={isContentDraggable}
         keyboardBlurBehavior="restore"
         topInset={top + SCREEN_MARGIN}
         onClose={onClose}

@@ -18,6 +18,7 @@ import { settings } from './en/settings';
 import { taskDetail } from './en/taskDetail';
 import { timer } from './en/timer';
 import { today } from './en/today';
+import { trackers } from './en/trackers';
 import { widgets } from './en/widgets';
 
 export const en = {
@@ -41,5 +42,6 @@ export const en = {
   taskDetail,
   timer,
   today,
+  trackers,
   widgets,
 };

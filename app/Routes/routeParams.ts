@@ -8,7 +8,7 @@ export type TabParams = {
   Lists: undefined;
   Countdowns: { countdownId: string } | undefined;
   Habits: undefined;
-  Settings: undefined;
+  Settings: { isWidgetPickerOpen: boolean } | undefined;
 };
 
 export type StackParams = {

@@ -1,0 +1,70 @@
+import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Touchable';
+import { CREATE_BUTTON_SIZE, MIN_HIT_SIZE, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '@Constants/layout';
+import { useStores } from '@Contexts/StoresContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useTopRouteName } from '../useTopRouteName';
+
+const MESSAGE_DURATION_MS = 5000;
+
+export function MessageBar(): ReactNode {
+  const { messages } = useStores();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const isAboveTabBar = useTopRouteName() === 'Tabs';
+  const message = useStore(messages, (state) => state.message);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
+  useEffect(() => {
+    // Android announces the Snackbar's live region; iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text);
+  }, [message]);
+
+  if (message === null) return null;
+  const { id, text, action } = message;
+  const tabBarHeight = isAboveTabBar ? TAB_BAR_HEIGHT + CREATE_BUTTON_SIZE / 2 : 0;
+
+  function runAction(): void {
+    messages.dismissMessage(id);
+    action?.onPress();
+  }
+
+  return (
+    <Snackbar
+      key={id}
+      visible
+      duration={MESSAGE_DURATION_MS}
+      onDismiss={() => messages.dismissMessage(id)}
+      wrapperStyle={{ paddingBottom: Math.max(keyboardHeight, bottom + tabBarHeight) }}
+      style={styles.bar}
+      contentStyle={styles.content}
+    >
+      <View style={styles.row}>
+        <AppText weight="medium" color={colors.onTabBar} numberOfLines={5} style={styles.text}>
+          {text}
+        </AppText>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <AppText weight="semiBold" color={colors.onTabBarAccent}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: SCREEN_MARGIN },
+  content: { marginHorizontal: 0, marginVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, padding: 15 },
+  action: { minHeight: MIN_HIT_SIZE, justifyContent: 'center', paddingHorizontal: 15 },
+});

@@ -1,0 +1,18 @@
+import { TextInput } from 'react-native';
+
+const PAGE_CSS = `
+  input, textarea { outline: none; }
+  textarea { field-sizing: content; }
+  * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
+  @media (min-width: 560px) {
+    body { display: flex; align-items: center; justify-content: center; background: #8b8e93; }
+    #root { flex: none; width: 390px; max-height: 844px; border-radius: 24px; overflow: hidden; }
+  }
+`;
+
+/** Shows the app at phone width, and adds what react-native-web lacks. */
+export function adaptBrowserPage(): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
+  // BottomSheetTextInput calls currentlyFocusedInput on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+}
