@@ -1,0 +1,60 @@
+import { Row } from '@Components/Row';
+import { RowGroup } from '@Components/RowGroup';
+import { ScreenHeader } from '@Components/ScreenHeader';
+import { ScreenLayout } from '@Components/ScreenLayout';
+import { ScreenScrollView } from '@Components/ScreenScrollView';
+import { SectionHeader } from '@Components/SectionHeader';
+import { getText } from '@Locales/getText';
+import type { TabScreenProps } from '@Routes/routeParams';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ExportRow } from './Components/ExportRow';
+import { ProCard } from './Components/ProCard';
+import { ReminderHelpRows } from './Components/ReminderHelpRows';
+import { RestoreExportRow } from './Components/RestoreExportRow';
+import { RestorePurchaseRow } from './Components/RestorePurchaseRow';
+import { StorageLocationRow } from './Components/StorageLocationRow';
+import { ThemeSettings } from './Components/ThemeSettings';
+import { WidgetListRow } from './Components/WidgetListRow';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={getText('common.tabs.Settings')} />
+      <ScreenScrollView>
+        <ProCard />
+        <ReminderHelpRows />
+        <View>
+          <SectionHeader title={getText('settings.theme')} />
+          <ThemeSettings />
+        </View>
+        <View>
+          <SectionHeader title={getText('settings.filesAndWidgets')} />
+          <RowGroup>
+            <StorageLocationRow />
+            <WidgetListRow />
+            <ExportRow />
+            <RestoreExportRow />
+            <Row
+              icon={Trash}
+              label={getText('settings.recentlyDeleted')}
+              hasChevron
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          </RowGroup>
+        </View>
+        <RowGroup>
+          <RestorePurchaseRow />
+          <Row
+            icon={ShieldCheck}
+            label={getText('settings.about.title')}
+            hasChevron
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}
