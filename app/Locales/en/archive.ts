@@ -1,1 +1,39 @@
-export const archive = {};
+export const archive = {
+  fileName: 'Sheaf export %{date}.zip',
+  copyName: '%{name} (restored)',
+  preparing: 'Getting ready',
+  progress: { one: '%{completedCount} of 1 list', other: '%{completedCount} of %{count} lists' },
+  skipped: { one: '1 list was skipped', other: '%{count} lists were skipped' },
+  export: {
+    label: 'Export all data',
+    running: 'Exporting',
+    failed: "Can't export your data",
+    done: 'Export created',
+    description: 'Everything is in one zip file. Anyone who has it can read it, so keep it safe.',
+    retry: 'Try again',
+    skipReason: 'Not downloaded to this phone: %{names}',
+  },
+  restore: {
+    label: 'Restore from an export',
+    running: 'Restoring',
+    failed: "Can't restore this file",
+    done: 'Restore complete',
+    description: 'Nothing that you already had was overwritten.',
+    retry: 'Choose a file',
+    skipReason: 'Larger than %{maxMegabytes} MB: %{names}',
+    notRestored: 'Not restored',
+    addedCount: '%{count} added',
+    copiedCount: { one: '1 added as a copy', other: '%{count} added as copies' },
+    mergedCount: '%{count} merged',
+    skippedCount: '%{count} already here',
+    none: 'None',
+  },
+  errors: {
+    invalidZip: "This isn't a zip file, or it's damaged or protected by a password.",
+    missingManifest: "This zip isn't a Sheaf export: it has no sheaf-export.json.",
+    multipleManifests: 'This zip holds more than one export. Restore them one at a time.',
+    unsafePath: '“%{entryName}” in this zip points outside your lists folder.',
+    undecodablePath:
+      'The name “%{entryName}” lost some letters when it was zipped again. Use the original export.',
+  },
+};

@@ -1,1 +1,57 @@
-export const recovery = {};
+export const recovery = {
+  notSaved: 'Not saved',
+  conflict: {
+    title: 'File changed elsewhere – reload or keep mine',
+    description: 'Whichever you pick, the other copy stays in Earlier versions.',
+    lockedDescription: 'This list is locked. Unlock it to see what changed.',
+    unlock: 'Unlock to review',
+    remoteSide: 'In the file · %{time}',
+    localSide: 'On this phone · %{time}',
+    reload: 'Reload',
+    keepMine: 'Keep mine',
+    merge: 'Merge both',
+    bannerTitle: 'File changed elsewhere',
+    bannerDescription: 'Your edits stay on this phone until you choose.',
+    review: 'Review',
+  },
+  changes: {
+    addedCount: '%{count} added',
+    doneCount: '%{count} done',
+    renamedCount: '%{count} renamed',
+    deletedCount: '%{count} deleted',
+    otherCount: '%{count} edited',
+    none: 'No changes',
+  },
+  versions: {
+    title: 'Earlier versions',
+    hint: 'Sheaf keeps the last %{maxCount} versions of “%{name}” on this phone.',
+    emptyTitle: 'No earlier versions',
+    emptyDescription:
+      "Sheaf keeps a version before each day's first edit, and when the file changes elsewhere.",
+    loadFailed: "Can't load the versions",
+    reasons: {
+      beforeFirstEdit: "Before the day's first edit",
+      replacedOutside: 'Replaced outside Sheaf',
+      notChosen: 'Not chosen in a conflict',
+      beforeMerge: 'Before a merge',
+      beforeRestore: 'Before a restore',
+    },
+    openFailed: "Can't open this version",
+    restoreHint:
+      '%{taskCountText}. If you restore this version, the list as it is now is kept here too.',
+    restore: 'Restore this version',
+    restored: 'Version restored',
+  },
+  deleted: {
+    title: 'Recently deleted',
+    hint: 'Deleted lists stay on this phone for %{dayCount} days.',
+    emptyTitle: 'Nothing deleted',
+    emptyDescription:
+      'A list that you delete waits here for %{dayCount} days, in case you need it.',
+    loadFailed: "Can't load deleted lists",
+    daysLeft: { zero: 'Last day', one: '1 day left', other: '%{count} days left' },
+    restore: 'Restore',
+    restoreList: 'Restore %{name}',
+    restored: 'Restored “%{name}”',
+  },
+};

@@ -1,0 +1,60 @@
+import { RADIUS } from '@Constants/layout';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { ThemeId } from '@Domain/themeId';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from './AppText';
+import { CornerCircles } from './CornerCircles';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+const MIN_TITLE_WIDTH = 120;
+
+interface CreateCardProps {
+  icon: LucideIcon;
+  hueId: ThemeId;
+  title: string;
+  description: string;
+  onPress: () => void;
+}
+
+/** One cell of a wrapping row: two share a line, unless large text needs the whole width. */
+export function CreateCard({
+  icon,
+  hueId,
+  title,
+  description,
+  onPress,
+}: CreateCardProps): ReactElement {
+  const { colors, hues } = useTheme();
+  const minWidth = MIN_TITLE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={description}
+      onPress={() => onPress()}
+      style={[styles.card, { minWidth, backgroundColor: colors.surface }]}
+    >
+      <CornerCircles color={hues[hueId].foreground} />
+      <IconTile icon={icon} hueId={hueId} />
+      <AppText variant="section" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="caption" isSecondary numberOfLines={2}>
+        {description}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    padding: 16,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  title: { marginTop: 16, marginBottom: 2 },
+});

@@ -1,0 +1,95 @@
+import { Banner } from '@Components/Banner';
+import { SectionHeader } from '@Components/SectionHeader';
+import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
+import { useStores } from '@Contexts/StoresContext';
+import type { TreeRow } from '@Domain/listTree';
+import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { getText } from '@Locales/getText';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useLibraryRefresh } from '../hooks/useLibraryRefresh';
+import { useTreeRows } from '../hooks/useTreeRows';
+import { DirectoryCard } from './DirectoryCard';
+import { EmptyDirectoryCard } from './EmptyDirectoryCard';
+import { ListCard } from './ListCard';
+import type { OpenSheetProps } from './ListsSheet';
+import { LoadingRows } from './LoadingRows';
+import { LocationChip } from './LocationChip';
+import { TodayCard } from './TodayCard';
+
+// With FlashList's default, a row inserted at the top would stay scrolled out of view.
+const SCROLL_ANCHORING = { disabled: true };
+
+function getRowKey(row: TreeRow): string {
+  return `${row.kind}:${row.kind === 'list' ? row.entry.key : row.path}`;
+}
+
+function getRowKind(row: TreeRow): string {
+  return row.kind;
+}
+
+function TreeCard({ row, onOpenSheet }: OpenSheetProps & { row: TreeRow }): ReactElement {
+  switch (row.kind) {
+    case 'directory':
+      return <DirectoryCard {...row} onOpenSheet={onOpenSheet} />;
+    case 'list':
+      return <ListCard {...row} onOpenSheet={onOpenSheet} />;
+    case 'emptyDirectory':
+      return <EmptyDirectoryCard {...row} onOpenSheet={onOpenSheet} />;
+  }
+}
+
+export function ListTree({ onOpenSheet }: OpenSheetProps): ReactElement {
+  const isUnavailable = useStore(useStores().library, (state) => state.status === 'unavailable');
+  const rows = useTreeRows();
+  const paddingBottom = useBottomPadding();
+  const { refreshLibrary, refreshControl } = useLibraryRefresh();
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<TreeRow>) => (
+      <View style={styles.row}>
+        <TreeCard row={item} onOpenSheet={onOpenSheet} />
+      </View>
+    ),
+    [onOpenSheet],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowKind}
+      renderItem={renderRow}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <TodayCard />
+          <SectionHeader
+            title={getText('lists.title')}
+            trailing={<LocationChip onOpenSheet={onOpenSheet} />}
+          />
+          {isUnavailable && (
+            <Banner
+              icon={CloudOff}
+              title={getText('lists.unavailableTitle')}
+              description={getText('lists.unavailableWithCopies')}
+              action={{ label: getText('common.retry'), onPress: refreshLibrary }}
+              style={styles.banner}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={LoadingRows}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: CARD_GAP, paddingVertical: 4 },
+  banner: { marginTop: -4, marginBottom: 4 },
+  row: { paddingBottom: CARD_GAP },
+});

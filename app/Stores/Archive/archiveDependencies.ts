@@ -1,0 +1,14 @@
+import type { CountdownsStore } from '../countdownsStore';
+import type { DocumentsStore } from '../documentsStore';
+import type { HabitsStore } from '../habitsStore';
+import type { LibraryStore } from '../libraryStore';
+
+/** The stores that hold what an export contains. */
+export interface DataStores {
+  library: LibraryStore;
+  documents: DocumentsStore;
+  countdowns: CountdownsStore;
+  habits: HabitsStore;
+}
+
+export type ProgressListener = (completedCount: number, totalCount: number) => void;
