@@ -2,13 +2,14 @@ const LINK_PREFIX = 'sheaf://';
 
 /** A screen that a URL opens. Lists are named by `id`, so a link survives a move or a rename. */
 export type AppLink =
+  | { target: 'lists' }
   | { target: 'list'; listId: string }
   | { target: 'task'; listId: string; taskId: string }
   | { target: 'quickAdd'; listId?: string }
   | { target: 'countdowns'; countdownId?: string }
   | { target: 'habits'; habitId?: string }
   | { target: 'timer' }
-  | { target: 'settings' };
+  | { target: 'widgetList' };
 
 function getPathSegments(link: AppLink): (string | undefined)[] {
   switch (link.target) {
@@ -22,8 +23,10 @@ function getPathSegments(link: AppLink): (string | undefined)[] {
       return ['countdowns', link.countdownId];
     case 'habits':
       return ['habits', link.habitId];
+    case 'widgetList':
+      return ['widget-list'];
+    case 'lists':
     case 'timer':
-    case 'settings':
       return [link.target];
   }
 }
@@ -52,6 +55,8 @@ export function parseAppLink(url: string): AppLink | null {
   if (!hasAppScheme(url)) return null;
   const [targetName, id, taskId] = parsePathSegments(url);
   switch (targetName?.toLowerCase()) {
+    case 'lists':
+      return { target: 'lists' };
     case 'list':
       return id ? { target: 'list', listId: id } : null;
     case 'task':
@@ -64,8 +69,8 @@ export function parseAppLink(url: string): AppLink | null {
       return { target: 'habits', habitId: id };
     case 'timer':
       return { target: 'timer' };
-    case 'settings':
-      return { target: 'settings' };
+    case 'widget-list':
+      return { target: 'widgetList' };
     default:
       return null;
   }

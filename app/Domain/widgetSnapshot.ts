@@ -12,16 +12,27 @@ export interface WidgetMessage {
   caption: string;
 }
 
-export interface WidgetRow {
+export interface TaskRow {
   title: string;
   detail: string;
   tint: WidgetTint;
   url: string;
 }
 
-export interface HabitRow extends WidgetRow {
+export interface CountdownRow {
+  title: string;
+  detail: string;
+  url: string;
+}
+
+export interface HabitRow {
+  title: string;
+  detail: string;
+  tint: WidgetTint;
   /** Check-ins as a fraction of the daily target, from 0 to 1. */
   progress: number;
+  /** `progress` in words, for screen readers. */
+  progressLabel: string;
 }
 
 export interface TasksContent {
@@ -30,7 +41,7 @@ export interface TasksContent {
   themeId: ThemeId;
   addLabel: string;
   addUrl: string;
-  rows: WidgetRow[];
+  rows: TaskRow[];
   /** Drawn under the header when `rows` is empty. */
   emptyLabel: string;
 }
@@ -44,7 +55,7 @@ export interface CountdownsContent {
   /** Replaces `dateLabel` in the small size, which has no space for `rows`. */
   nextLabel: string;
   themeId: ThemeId;
-  rows: WidgetRow[];
+  rows: CountdownRow[];
 }
 
 export interface HabitsContent {
@@ -52,6 +63,8 @@ export interface HabitsContent {
   countLabel: string;
   /** Met habits as a fraction of all habits, from 0 to 1. */
   progress: number;
+  /** `progress` in words, for screen readers. */
+  progressLabel: string;
   rows: HabitRow[];
 }
 

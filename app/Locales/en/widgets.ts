@@ -1,1 +1,20 @@
-export const widgets = {};
+export const widgets = {
+  outdated: { title: 'Open Sheaf', caption: 'Tap to bring this up to date' },
+  noList: { title: 'Choose a list', caption: 'Tap to pick the list to show here' },
+  lockedList: { title: 'List locked', caption: 'Tap to pick another list to show here' },
+  missingList: { title: 'List not found', caption: 'Tap to pick another list to show here' },
+  noCountdowns: { title: 'No dates yet', caption: 'Tap to add your first countdown' },
+  noHabits: { title: 'No habits yet', caption: 'Tap to start your first streak' },
+  toDoCount: '%{count} to do',
+  addTask: 'Add a task',
+  nothingToday: 'All clear for today',
+  dayCount: { one: '1 day', other: '%{count} days' },
+  nextCountdown: { zero: 'Also %{title}', other: 'Then %{title} in %{count}' },
+  habitsToday: 'Habits today',
+  progress: '%{doneCount} of %{totalCount} done',
+  publishFailed: 'Can’t update the widgets',
+  listSetting: 'Widget list',
+  listSettingNone: 'None',
+  listSettingLocked: 'Locked lists are hidden from the widget',
+  chooseFailed: 'Can’t show this list in the widget',
+};
