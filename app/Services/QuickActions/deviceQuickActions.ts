@@ -1,7 +1,7 @@
 import { type Action, addListener, initial } from 'expo-quick-actions';
 import type { QuickActions } from './quickActions';
 
-/** Serves iOS. Android's actions arrive as links: see plugins/withAndroidShortcuts.js. */
+/** Serves iOS. Android's actions arrive as links: see plugins/withQuickActions.js. */
 export function createDeviceQuickActions(): QuickActions {
   let launchAction = initial;
 
