@@ -31,6 +31,6 @@ export const countdowns = {
   archiveEmptyTitle: 'Nothing archived',
   archiveEmptyDescription:
     'Countdowns that you archive or complete for good are kept here, with their history.',
-  unreadableTitle: 'Can’t read your countdowns',
+  unreadableTitle: "Can't read your countdowns",
   notSaved: 'Countdowns not saved',
 };

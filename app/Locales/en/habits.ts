@@ -29,6 +29,6 @@ export const habits = {
   heatMapSummary: '%{metCount} of %{dayCount} days done',
   menu: 'Habit actions',
   deleted: 'Habit deleted',
-  unreadableTitle: 'Can’t read your habits',
+  unreadableTitle: "Can't read your habits",
   notSaved: 'Habits not saved',
 };

@@ -4,8 +4,8 @@ export const reminders = {
   none: 'None',
   clear: 'Remove reminder',
   notificationsOff: 'Notifications off – open Settings',
-  scheduleFailed: 'Can’t update your reminders',
-  openSettingsFailed: 'Can’t open Settings',
+  scheduleFailed: "Can't update your reminders",
+  openSettingsFailed: "Can't open Settings",
   notification: {
     pomodoroTitle: 'Pomodoro finished',
     pomodoroBody: 'Nice work. Time for a short break.',

@@ -1,13 +1,11 @@
-import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/IconButton';
 import { IconTile } from '@Components/IconTile';
-import { Touchable } from '@Components/Touchable';
-import { CARD_GAP, RADIUS } from '@Constants/layout';
+import { TileCard } from '@Components/TileCard';
+import { CARD_GAP } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Countdown } from '@Domain/countdown';
 import { useToday } from '@Hooks/useToday';
 import { useTrackerColor } from '@Hooks/useTrackerColor';
-import { describeCountdown } from '@Locales/describeCountdown';
 import { formatShortDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -32,42 +30,25 @@ export function ArchivedCountdownRow({
   const today = useToday();
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
-      <Touchable
-        aria-label={describeCountdown(countdown, today)}
+    <View style={styles.row}>
+      <TileCard
+        tile={<IconTile icon={Hourglass} hueId={hueId} />}
+        title={title}
+        subtitle={formatShortDate(targetDate, today)}
         accessibilityHint={getText('countdowns.actionsHint')}
         onPress={() => onPress(id)}
-        style={styles.main}
-      >
-        <IconTile icon={Hourglass} hueId={hueId} />
-        <View style={styles.texts}>
-          <AppText variant="cardTitle" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" isSecondary>
-            {formatShortDate(targetDate, today)}
-          </AppText>
-        </View>
-      </Touchable>
-      <IconButton
-        icon={ArchiveRestore}
-        label={getText('countdowns.unarchiveNamed', { title })}
-        variant="plain"
-        color={colors.accent}
-        onPress={() => onUnarchive(id)}
+        trailing={
+          <IconButton
+            icon={ArchiveRestore}
+            label={getText('countdowns.unarchiveNamed', { title })}
+            variant="plain"
+            color={colors.accent}
+            onPress={() => onUnarchive(id)}
+          />
+        }
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: CARD_GAP / 2,
-    paddingRight: 4,
-    borderRadius: RADIUS.card,
-  },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  texts: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: CARD_GAP / 2 } });

@@ -1,0 +1,119 @@
+import { CLOUD_LOCATION } from '../../dev/fakeStorage';
+import { createList } from '../../tests/support/listFixtures';
+import { createRemindedTasks } from '../../tests/support/reminderFixtures';
+import { createReminderHarness, NOW, waitForReconcile } from '../../tests/support/reminderHarness';
+import { createCountdown, createHabit } from '../../tests/support/trackerFixtures';
+
+const countdowns = [createCountdown({ reminderTime: '09:00' })];
+const habits = [createHabit({ reminderTime: '20:00' })];
+
+function createFiles(taskCount: number) {
+  return { 'Kitchen.sheaf': createList({ tasks: createRemindedTasks(taskCount, NOW, 60) }) };
+}
+
+async function returnToForeground({ lifecycle }) {
+  lifecycle.setPhase('active');
+  await waitForReconcile();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('schedules the rest of 200 reminders as earlier ones fire', async () => {
+  const app = await createReminderHarness({ files: createFiles(200) });
+
+  jest.setSystemTime(new Date(2027, 0, 9, 20));
+  await returnToForeground(app);
+
+  const titles = app.getScheduledTitles();
+  expect([titles.length, titles.at(0), titles.at(-1)]).toEqual([48, 'Task 11', 'Task 58']);
+});
+
+it('does not schedule an unchanged reminder again', async () => {
+  const app = await createReminderHarness({ countdowns, habits });
+  const schedule = jest.spyOn(app.notifier, 'schedule');
+
+  await returnToForeground(app);
+
+  expect(schedule).not.toHaveBeenCalled();
+});
+
+it('schedules every reminder again when the exact alarm permission changes', async () => {
+  const app = await createReminderHarness({ countdowns });
+  const schedule = jest.spyOn(app.notifier, 'schedule');
+
+  app.notifier.setRestrictions(['inexactAlarms']);
+  await returnToForeground(app);
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+it('reconciles within a minute of a time zone change', async () => {
+  const { notifier, getScheduledTitles } = await createReminderHarness({ countdowns });
+  await notifier.cancelAll();
+
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(NOW.getTimezoneOffset() + 60);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(getScheduledTitles()).toEqual(['Lisbon']);
+});
+
+it('keeps a due reminder that the system has not delivered yet', async () => {
+  const app = await createReminderHarness({ countdowns });
+  const pendingIds = await app.notifier.getPendingIds();
+  jest.spyOn(app.notifier, 'getPendingIds').mockResolvedValue(pendingIds);
+  const cancel = jest.spyOn(app.notifier, 'cancel');
+
+  jest.setSystemTime(new Date(2027, 1, 26, 9, 5));
+  await returnToForeground(app);
+
+  expect(cancel).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['while the data loads', () => undefined],
+  [
+    'while the location is unreachable',
+    ({ cloudFiles }) => (cloudFiles.behavior.isUnreachable = true),
+  ],
+  ['while a file is unreadable', ({ privateFiles }) => privateFiles.putFile('habits.json', '')],
+])('cancels nothing at launch %s', async (_condition, prepareStorage) => {
+  const app = await createReminderHarness({
+    files: createFiles(3),
+    countdowns,
+    habits,
+    settings: CLOUD_LOCATION,
+  });
+  const expectedReminders = app.notifier.getScheduled();
+  const cancel = jest.fn();
+  Object.assign(app.notifier, { cancel, cancelAll: cancel });
+
+  prepareStorage(app.storage);
+  await app.relaunchStores();
+
+  expect(cancel).not.toHaveBeenCalled();
+  expect(app.notifier.getScheduled()).toEqual(expectedReminders);
+});
+
+describe('when scheduling fails', () => {
+  async function createFailedSchedule() {
+    const app = await createReminderHarness({ countdowns, settings: { pro: false } });
+    jest.spyOn(app.notifier, 'schedule').mockRejectedValueOnce(new Error('Native call failed'));
+    app.settings.updateSettings({ pro: true });
+    await waitForReconcile();
+    return app;
+  }
+
+  it('tells the user', async () => {
+    const { messages } = await createFailedSchedule();
+
+    expect(messages.getState().message.text).toContain("Can't update your reminders");
+  });
+
+  it('retries on foreground', async () => {
+    const app = await createFailedSchedule();
+
+    await returnToForeground(app);
+
+    expect(app.getScheduledTitles()).toEqual(['Lisbon']);
+  });
+});
