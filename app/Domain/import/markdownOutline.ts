@@ -1,0 +1,55 @@
+const ITEM_PATTERN = /^(\s*)(?:[-*+•◦]|\d{1,9}[.)])(?:\s+|$|(?=\[[ xX]?\]))/;
+// A following "(" or "[" would make it a link.
+const CHECKBOX_PATTERN = /^\[ ?([xX]?) ?\](?![([])\s*/;
+const THEMATIC_BREAK_PATTERN = /^\s*([-*])(?:\s*\1){2,}\s*$/;
+const BLOCK_MARKER_PATTERN = /^(\d+(?=[.)] )|(?=[-+#>=]))/;
+const TAB_WIDTH = 4;
+const MIN_NESTING_WIDTH = 2;
+
+export const TOP_LEVEL_MARKER = '- ';
+
+export function isListItem(line: string): boolean {
+  return ITEM_PATTERN.test(line) && !THEMATIC_BREAK_PATTERN.test(line);
+}
+
+function getIndentWidth(line: string): number {
+  const indent = line.slice(0, line.length - line.trimStart().length);
+  return indent.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
+}
+
+/** Keeps text such as "# of guests" from being read as a heading, list or quote. */
+export function escapeBlockMarker(text: string): string {
+  return text.replace(BLOCK_MARKER_PATTERN, '$1\\');
+}
+
+function normalizeItem(line: string): string {
+  const content = line.replace(ITEM_PATTERN, '');
+  const checkbox = CHECKBOX_PATTERN.exec(content)?.[1] ? '[x]' : '[ ]';
+  const text = escapeBlockMarker(content.replace(CHECKBOX_PATTERN, ''));
+  return `${TOP_LEVEL_MARKER}${checkbox} ${text}`;
+}
+
+/** True for a heading, a label such as "Work:", or an unindented paragraph after a blank line. */
+function isListBoundary(line: string, previousLine: string): boolean {
+  if (!/^\S/.test(line)) return false;
+  return previousLine.trim() === '' || line.startsWith('#') || line.trimEnd().endsWith(':');
+}
+
+/**
+ * Rewrites list items to two levels of strict CommonMark. By that standard, lists as people type
+ * them (indented as a whole, or nested by two spaces under "1.") are code or separate lists.
+ */
+export function normalizeOutline(lines: string[]): string[] {
+  let topLevelWidth = Infinity;
+  return lines.map((line, index) => {
+    if (!isListItem(line)) {
+      if (!isListBoundary(line, lines[index - 1] ?? '')) return line;
+      topLevelWidth = Infinity;
+      return `\n${line}`;
+    }
+    const indentWidth = getIndentWidth(line);
+    if (indentWidth >= topLevelWidth + MIN_NESTING_WIDTH) return `  ${normalizeItem(line)}`;
+    topLevelWidth = indentWidth;
+    return normalizeItem(line);
+  });
+}
