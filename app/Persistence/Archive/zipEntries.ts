@@ -1,5 +1,13 @@
 import { ArchiveError } from '@Domain/archiveError';
-import { strFromU8, type UnzipFileFilter, type Unzipped, unzipSync } from 'fflate';
+import {
+  strFromU8,
+  type UnzipFileFilter,
+  type UnzipFileInfo,
+  type Unzipped,
+  unzipSync,
+} from 'fflate';
+
+const STORED_METHOD = 0;
 
 export interface ZipEntry {
   /** The name as the zip stores it. */
@@ -28,16 +36,15 @@ function normalizeEntryName(storedName: string): string {
 
 /** Reads the central directory and unpacks nothing. Throws an `ArchiveError`. */
 export function listZipEntries(zipBytes: Uint8Array): ZipEntry[] {
-  const byteCountsByName = new Map<string, number>();
-  unzipEntries(zipBytes, ({ name, size, originalSize, compression }) => {
-    if (byteCountsByName.has(name)) throw new Error(`Duplicate zip entry: name="${name}"`);
-    byteCountsByName.set(name, compression === 0 ? size : originalSize);
+  const fileInfos: UnzipFileInfo[] = [];
+  unzipEntries(zipBytes, (fileInfo) => {
+    fileInfos.push(fileInfo);
     return false;
   });
-  return Array.from(byteCountsByName, ([storedName, byteCount]) => ({
-    storedName,
-    name: normalizeEntryName(storedName),
-    byteCount,
+  return fileInfos.map(({ name, size, originalSize, compression }) => ({
+    storedName: name,
+    name: normalizeEntryName(name),
+    byteCount: compression === STORED_METHOD ? size : originalSize,
   }));
 }
 
@@ -47,6 +54,8 @@ export function unpackZipEntries(
   entries: ZipEntry[],
 ): (entry: ZipEntry) => Uint8Array {
   const storedNames = new Set(entries.map((entry) => entry.storedName));
+  // fflate would return only the last of two entries that have one name.
+  if (storedNames.size < entries.length) throw new ArchiveError('invalidZip');
   const bytesByName = unzipEntries(zipBytes, ({ name }) => storedNames.has(name));
   return ({ storedName }) => {
     const bytes = bytesByName[storedName];

@@ -1,0 +1,34 @@
+import { captureState } from '../support/captureState';
+
+const PROBLEM_SCENARIO = 'Unreadable, not downloaded and duplicate lists';
+
+function captureAfterPresses(name: string, scenarioLabel: string, buttonNames: string[]) {
+  captureState(name, scenarioLabel, async ({ app }) => {
+    for (const buttonName of buttonNames) await app.pressButton(buttonName);
+  });
+}
+
+captureState('lists-empty', 'Fresh install');
+captureState('lists-loading', 'Lists that never finish loading');
+captureState('lists-tree', 'Sample data');
+captureState('lists-file-problems', PROBLEM_SCENARIO);
+captureState('lists-long-names', 'Long names in deep folders');
+captureState('lists-unavailable-without-copies', 'Location unreachable at first launch');
+captureState('lists-unavailable', 'Sample data', async ({ app, page }) => {
+  await app.pressButton('Kitchen');
+  await app.runAction('Location is unreachable');
+  await page.getByRole('checkbox').first().tap();
+  await page.getByText('Not saved', { exact: true }).waitFor();
+  await app.runAction('Leave the app and return');
+  await app.pressButton('Back');
+});
+
+captureAfterPresses('lists-not-downloaded', PROBLEM_SCENARIO, ['Holidays']);
+captureAfterPresses('lists-create', 'Sample data', ['Kitchen', 'Back', 'Create']);
+captureAfterPresses('lists-picker', 'Sample data', ['Create', 'Task']);
+captureAfterPresses('lists-name-error', 'Fresh install', ['New list', 'Create']);
+captureAfterPresses('lists-menu', 'Sample data', ['Options for Kitchen']);
+captureAfterPresses('lists-directory-menu', 'Sample data', ['Options for Home']);
+captureAfterPresses('lists-rename', 'Sample data', ['Options for Kitchen', 'Rename']);
+captureAfterPresses('lists-move', 'Sample data', ['Options for Kitchen', 'Move']);
+captureAfterPresses('lists-delete', 'Sample data', ['Options for Kitchen', 'Delete list']);
