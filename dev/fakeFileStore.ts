@@ -38,7 +38,7 @@ interface Options extends Partial<FakeFileBehavior> {
   stepRunner?: StepRunner;
 }
 
-const DEFAULT_BEHAVIOR: FakeFileBehavior = {
+export const DEFAULT_BEHAVIOR: FakeFileBehavior = {
   isUnreachable: false,
   isDiskFull: false,
   writeDelayMs: 0,
@@ -118,16 +118,14 @@ export function createFakeFileStore({
     await runStep(() => tree.putFile(path, content));
   }
 
-  return {
+  const store: FakeFileStore = {
     ...tree,
     behavior,
     operations,
     clearOperations: () => {
       operations.length = 0;
     },
-    get hasAtomicWrite() {
-      return behavior.hasAtomicWrite;
-    },
+    hasAtomicWrite: behavior.hasAtomicWrite,
     listDirectory: defineOperation('listDirectory', (path) =>
       listChildPaths(path).map((childPath) => buildEntry(childPath, requireNode(childPath))),
     ),
@@ -161,4 +159,6 @@ export function createFakeFileStore({
       await runStep(() => tree.removePath(path));
     }),
   };
+  // Babel evaluates a getter only once when it is in an object literal with a spread.
+  return Object.defineProperty(store, 'hasAtomicWrite', { get: () => behavior.hasAtomicWrite });
 }

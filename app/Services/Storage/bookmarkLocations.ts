@@ -1,8 +1,9 @@
 import { createId } from '@Domain/id';
 import type { KeyValueStore } from '@Services/KeyValue/keyValueStore';
+import { Paths } from 'expo-file-system';
 import type { IosModule } from '../../../modules/document-storage/src/iosModule';
 import { createBookmarkDriver } from './bookmarkDriver';
-import { getListsDirectoryUri, getUriPath } from './deviceDirectories';
+import { getUriPath } from './deviceDirectories';
 import type { PickedLocations } from './fileDriver';
 import { APP_STORAGE_ROOT } from './storage';
 
@@ -47,7 +48,7 @@ export function createBookmarkLocations(
       const directory = await native.pickDirectory();
       if (!directory) return null;
       // The picker offers the app's own directory too.
-      if (directory.path === getUriPath(getListsDirectoryUri())) {
+      if (directory.path === getUriPath(Paths.document.uri)) {
         return { storageRoot: APP_STORAGE_ROOT, storageName: null };
       }
       const storageRoot = (await findStorageRoot(directory.path)) ?? createId();

@@ -1,3 +1,4 @@
+import { areBytesEqual } from '@Domain/byteEquality';
 import { getBaseName, getParentPath, joinPath } from '@Domain/path';
 import { File } from 'expo-file-system';
 import type {
@@ -21,8 +22,7 @@ function buildEntry({ name, isDirectory, size, modifiedAt }: SafDocument): FileE
 
 async function hasContent(uri: string, content: string | Uint8Array): Promise<boolean> {
   if (typeof content === 'string') return (await new File(uri).text()) === content;
-  const bytes = await new File(uri).bytes();
-  return bytes.length === content.length && bytes.every((byte, index) => byte === content[index]);
+  return areBytesEqual(await new File(uri).bytes(), content);
 }
 
 /** A directory picked on Android. The Storage Access Framework has no atomic replace. */

@@ -1,0 +1,86 @@
+import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
+import type { ListFile, Task } from '@Domain/list';
+import { sortOpenTasksFirst } from '@Domain/listMarkdown';
+import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { getText } from '@Locales/getText';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackButton } from './BackButton';
+import { Chip } from './Chip';
+import { FileSummaryCard } from './FileSummaryCard';
+import { ScreenHeader } from './ScreenHeader';
+import { ScreenLayout } from './ScreenLayout';
+import { SectionHeader } from './SectionHeader';
+import { TaskPreviewCard } from './TaskPreviewCard';
+
+type PreviewItem = ListFile | Task;
+
+interface FilePreviewProps {
+  title: string;
+  fileName: string;
+  lists: ListFile[];
+  /** Shown between the summary and the tasks. */
+  notice: ReactNode;
+  /** The actions, fixed at the bottom. */
+  children: ReactNode;
+}
+
+function isList(item: PreviewItem): item is ListFile {
+  return 'formatVersion' in item;
+}
+
+function listPreviewItems(lists: ListFile[]): PreviewItem[] {
+  return lists.flatMap((list) => {
+    const tasks = sortOpenTasksFirst(list.tasks);
+    return lists.length > 1 ? [list, ...tasks] : tasks;
+  });
+}
+
+function renderItem({ item }: { item: PreviewItem }): ReactElement {
+  if (!isList(item)) return <TaskPreviewCard task={item} />;
+  const countText = getText('common.taskCount', { count: item.tasks.length });
+  return (
+    <View style={styles.listHeading}>
+      <SectionHeader title={item.name} trailing={<Chip label={countText} />} />
+    </View>
+  );
+}
+
+/** A whole screen that shows the lists in a file before they are added. */
+export function FilePreview({
+  title,
+  fileName,
+  lists,
+  notice,
+  children,
+}: FilePreviewProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const items = useMemo(() => listPreviewItems(lists), [lists]);
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={title} leading={<BackButton />} />
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => (isList(item) ? 'list' : 'task')}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FileSummaryCard fileName={fileName} lists={lists} />
+            {notice}
+          </View>
+        }
+      />
+      <View style={[styles.actions, { paddingBottom }]}>{children}</View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
+  header: { gap: CARD_GAP, paddingTop: 4 },
+  listHeading: { marginTop: CARD_GAP },
+  actions: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: CARD_GAP },
+});
