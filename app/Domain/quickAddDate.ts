@@ -1,4 +1,4 @@
-import type { Chrono, ParsedResult } from 'chrono-node/en';
+import { parse, type ParsedResult } from 'chrono-node/en';
 import { toCalendarDate, toTimeOfDay } from './calendarDate';
 import { buildDueAt } from './dueAt';
 import { findDatePhrase } from './quickAddDatePhrase';
@@ -13,15 +13,9 @@ export interface QuickAddDate {
   dueAt: string;
 }
 
-// An inline require: evaluating chrono-node's 60 modules would otherwise delay every launch.
-function loadParser(): Chrono {
-  const { casual }: { casual: Chrono } = require('chrono-node/en');
-  return casual;
-}
-
 function resolvePhrase(phrase: string, now: Date): ParsedResult['start'] | null {
   const explicitPhrase = AFTERNOON_TIME_PATTERN.test(phrase) ? `${phrase}pm` : phrase;
-  const [result] = loadParser().parse(explicitPhrase, now, { forwardDate: true });
+  const [result] = parse(explicitPhrase, now, { forwardDate: true });
   if (!result) return null;
   // Any other unparsed text is an invalid part, as in "tomorrow 25:00".
   const unparsedText = explicitPhrase.replace(result.text, '').trim().toLowerCase();
@@ -31,10 +25,11 @@ function resolvePhrase(phrase: string, now: Date): ParsedResult['start'] | null 
 /** Splits a trailing date phrase from `text`. Returns null if `text` is an ordinary title. */
 export function parseQuickAddDate(text: string, now: Date): QuickAddDate | null {
   const match = findDatePhrase(text);
+  // Metro evaluates a module on first use, so chrono-node loads only after this point.
   if (!match) return null;
   const { title, phrase, isTimeOnly } = match;
   // A time alone means its next occurrence, which is wrong if the title names another date.
-  if (isTimeOnly && loadParser().parse(title, now).length > 0) return null;
+  if (isTimeOnly && parse(title, now).length > 0) return null;
 
   const components = resolvePhrase(phrase, now);
   if (!components) return null;

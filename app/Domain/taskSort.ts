@@ -1,5 +1,4 @@
-import { toLocalInstant } from './calendarDate';
-import { hasDueTime } from './dueAt';
+import { getDueTimestamp } from './dueAt';
 import { compareByOrder } from './itemOrder';
 import type { Task } from './list';
 import { compareText } from './textOrder';
@@ -11,12 +10,6 @@ export type TaskComparator = (first: Task, second: Task) => number;
 
 function compareByTitle(first: Task, second: Task): number {
   return compareText(first.title, second.title) || compareByOrder(first, second);
-}
-
-/** A date with no time sorts after that day's times; a task with no date sorts last. */
-function getDueTimestamp({ dueAt }: Task): number {
-  if (dueAt === null) return Number.MAX_SAFE_INTEGER;
-  return hasDueTime(dueAt) ? Date.parse(dueAt) : toLocalInstant(dueAt, '23:59').getTime() + 1;
 }
 
 function getDoneTimestamp({ doneAt }: Task): number {

@@ -1,6 +1,7 @@
 import { createId } from '@Domain/id';
 import { findItemIndex } from '@Domain/itemEdits';
 import { buildTask, type ListFile, type ListKey } from '@Domain/list';
+import { toLockableContent } from '@Domain/listLock';
 import { completeTask, reopenTask } from '@Domain/repeatingTask';
 import {
   addTask,
@@ -13,8 +14,10 @@ import {
 } from '@Domain/taskEdits';
 import { getText } from '@Locales/getText';
 import type { DocumentsStore } from './documentsStore';
+import type { LibraryStore } from './libraryStore';
 import type { LockStore } from './lockStore';
 import type { MessageStore } from './messageStore';
+import { runAuthorized } from './runAuthorized';
 import { createSubtaskActions, type RemoveListener, type SubtaskActions } from './subtaskActions';
 import { transferTask } from './transferTask';
 
@@ -41,11 +44,12 @@ export interface TasksStore extends SubtaskActions {
 
 interface Dependencies {
   documents: DocumentsStore;
-  lock: Pick<LockStore, 'authorizeList'>;
+  library: LibraryStore;
+  lock: LockStore;
   messages: MessageStore;
 }
 
-export function createTasksStore({ documents, lock, messages }: Dependencies): TasksStore {
+export function createTasksStore({ documents, library, lock, messages }: Dependencies): TasksStore {
   const removeListeners = new Set<RemoveListener>();
 
   function notifyRemoval(listKey: ListKey, taskId: string, subtaskId: string | null): void {
@@ -90,11 +94,16 @@ export function createTasksStore({ documents, lock, messages }: Dependencies): T
     taskId: string,
     targetKey: ListKey,
   ): Promise<boolean> {
-    if (!(await lock.authorizeList(sourceKey))) return false;
-    if (!(await lock.authorizeList(targetKey))) return false;
-    notifyRemoval(sourceKey, taskId, null);
-    await transferTask(documents, { sourceKey, targetKey, taskId });
-    return true;
+    const lockableLists = library
+      .getState()
+      .entries.filter(({ key }) => key === sourceKey || key === targetKey)
+      .map(toLockableContent);
+    const isMoved = await runAuthorized(lock, lockableLists, async () => {
+      notifyRemoval(sourceKey, taskId, null);
+      await transferTask(documents, { sourceKey, targetKey, taskId });
+      return true;
+    });
+    return isMoved ?? false;
   }
 
   return {

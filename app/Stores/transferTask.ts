@@ -18,6 +18,7 @@ export async function transferTask(
   documents: DocumentsStore,
   { sourceKey, targetKey, taskId }: TaskTransfer,
 ): Promise<void> {
+  if (sourceKey === targetKey) return;
   const isIdTaken = findTask(await documents.readList(targetKey), taskId) !== undefined;
   const copyId = isIdTaken ? createId() : taskId;
 

@@ -34,7 +34,7 @@ export const listDetail = {
   sort: { label: 'Sort by', manual: 'My order', title: 'Title', dueDate: 'Due date' },
   reorder: {
     title: 'Reorder tasks',
-    hint: 'Hold a task and drag it, or tap its arrows.',
+    hint: 'Hold and drag, or tap the arrows.',
     needsManualSort: 'This list is sorted automatically',
     useManualSort: 'Use my order',
     top: 'Move to top',

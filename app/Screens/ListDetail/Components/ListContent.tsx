@@ -46,7 +46,11 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
   const menuTask = menuTaskId === null ? undefined : findTask(list, menuTaskId);
   const taskViewProps = { tasks: displayedTasks, doneOverrides, scrollRequest, actions };
 
-  useFocusEffect(useCallback(() => library.setLastList(listKey), [library, listKey]));
+  useFocusEffect(
+    useCallback(() => {
+      library.setLastList(listKey);
+    }, [library, listKey]),
+  );
 
   function startReordering(): void {
     updateView({ layout: 'list', sort: 'manual' });

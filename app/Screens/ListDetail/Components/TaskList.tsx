@@ -1,4 +1,3 @@
-import { EmptyState } from '@Components/EmptyState';
 import { TaskCard } from '@Components/TaskCard';
 import { RADIUS } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
@@ -8,9 +7,6 @@ import { useBottomPadding } from '@Hooks/useBottomPadding';
 import { getText } from '@Locales/getText';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ListView } from '@Stores/listViewsStore';
-import Check from 'lucide-react-native/icons/check';
-import PenLine from 'lucide-react-native/icons/pen-line';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -23,6 +19,7 @@ import type { TaskActions } from '../hooks/useTaskActions';
 import { NO_SCROLL_ANCHORING } from '../rowLayout';
 import { DoneHeader } from './DoneHeader';
 import { LiftedCard } from './LiftedCard';
+import { NoOpenTasks } from './NoOpenTasks';
 import { SlidingCell } from './SlidingCell';
 import { TaskRow } from './TaskRow';
 
@@ -148,18 +145,4 @@ export function TaskList({
   );
 }
 
-function NoOpenTasks({ hasDoneTasks }: { hasDoneTasks: boolean }): ReactElement {
-  const stateName = hasDoneTasks ? 'allDone' : 'empty';
-  return (
-    <View style={styles.emptyState}>
-      <EmptyState
-        title={getText(`listDetail.${stateName}.title`)}
-        description={getText(`listDetail.${stateName}.description`)}
-        icon={hasDoneTasks ? undefined : PenLine}
-        badgeIcon={hasDoneTasks ? Check : Plus}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ container: { flex: 1 }, emptyState: { paddingTop: 28 } });
+const styles = StyleSheet.create({ container: { flex: 1 } });

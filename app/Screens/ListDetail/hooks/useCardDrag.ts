@@ -6,7 +6,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const LONG_PRESS_MS = 300;
+export const LONG_PRESS_MS = 300;
 /** A release closer than this to the grab point is a long press, not a drag. */
 const MIN_DRAG_DISTANCE = 12;
 
