@@ -2,8 +2,9 @@ import { useStores } from '@Contexts/StoresContext';
 import { findTimedEntry, findTimedTitle } from '@Domain/timedItem';
 import type { ActiveTimer } from '@Domain/timer';
 import { getText } from '@Locales/getText';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { useAsyncValue } from './useAsyncValue';
 
 /**
  * Names a timer outside its own screen: the title of its task or subtask, or the name of its mode
@@ -11,27 +12,23 @@ import { useStore } from 'zustand';
  */
 export function useTimerTitle(timer: ActiveTimer): string {
   const { library, documents } = useStores();
-  const entry = useStore(library, (state) => findTimedEntry(state.entries, timer));
-  // A dependency of the effect, so that the title follows an edit to the open list.
-  const openDocument = useStore(documents, (state) => entry && state.documents[entry.key]);
-  const [itemTitle, setItemTitle] = useState<string | null>(null);
-  const { taskId, subtaskId } = timer;
+  const { taskId, subtaskId, mode } = timer;
+  const unlockedKey = useStore(library, (state) => {
+    const entry = findTimedEntry(state.entries, timer);
+    return entry && !entry.isLocked ? entry.key : null;
+  });
+  const openDocument = useStore(documents, (state) =>
+    unlockedKey ? state.documents[unlockedKey] : undefined,
+  );
 
-  useEffect(() => {
-    if (!entry || entry.isLocked) return;
-    let isCurrent = true;
-    void documents
-      .readList(entry.key)
-      .then((list) => (list.locked ? null : findTimedTitle(list, { taskId, subtaskId })))
-      .catch(() => null)
-      .then((title) => {
-        if (isCurrent) setItemTitle(title);
-      });
-    return () => {
-      isCurrent = false;
-    };
-  }, [documents, entry, openDocument, subtaskId, taskId]);
+  const loadTitle = useCallback(async () => {
+    if (!unlockedKey) return null;
+    const list =
+      openDocument?.status === 'ready' ? openDocument.list : await documents.readList(unlockedKey);
+    return list.locked ? null : findTimedTitle(list, { taskId, subtaskId });
+  }, [documents, openDocument, subtaskId, taskId, unlockedKey]);
+  const { result } = useAsyncValue(loadTitle);
 
-  const modeName = getText(`timer.modes.${timer.mode}`);
-  return entry && !entry.isLocked ? (itemTitle ?? modeName) : modeName;
+  const itemTitle = unlockedKey && result.status === 'ready' ? result.value : null;
+  return itemTitle ?? getText(`timer.modes.${mode}`);
 }

@@ -18,7 +18,7 @@ import { type RecordingDependencies, recordTimeEntry } from './recordTimeEntry';
 import type { ReadableStore, Startable } from './store';
 import type { TasksStore } from './tasksStore';
 
-interface TimerState {
+export interface TimerState {
   activeTimer: ActiveTimer | null;
   /** Set from the stop of `activeTimer` until its entry is saved, so that a relaunch continues. */
   stopStatus: 'saving' | 'failed' | null;
@@ -49,11 +49,12 @@ interface Dependencies extends RecordingDependencies {
   tasks: TasksStore;
 }
 
+export const TIMER_STORAGE_KEY = 'timer';
 const IDLE_STATE: TimerState = { activeTimer: null, stopStatus: null, finishedTimer: null };
 
 export function createTimerStore(dependencies: Dependencies): TimerStore {
   const { keyValueStore, lifecycle, keepAwake, messages, library, tasks } = dependencies;
-  const store = createPersistedStore(keyValueStore, 'timer', IDLE_STATE);
+  const store = createPersistedStore(keyValueStore, TIMER_STORAGE_KEY, IDLE_STATE);
   let pendingStop: Promise<boolean> | null = null;
   let finishTimeout: ReturnType<typeof setTimeout> | undefined;
   let isScreenAwake = false;

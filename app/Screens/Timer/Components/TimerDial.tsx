@@ -1,8 +1,8 @@
 import { AppText } from '@Components/AppText';
 import { ProgressRing } from '@Components/ProgressRing';
 import { RadialGlow } from '@Components/RadialGlow';
+import { RollingNumber } from '@Components/RollingNumber';
 import { DURATION_MS } from '@Constants/layout';
-import { TEXT_STYLES } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
 import { toTimeOfDay } from '@Domain/calendarDate';
 import type { TimerMode } from '@Domain/list';
@@ -52,8 +52,6 @@ interface TimerDialProps {
 /** The ring empties over a Pomodoro, and fills once a minute for the stopwatch. */
 export function TimerDial({ mode, timer }: TimerDialProps): ReactElement {
   const seconds = getDisplaySeconds(mode, useElapsedSeconds(timer));
-  const digitScale = useDialScale() * (seconds < secondsInHour ? 1 : HOUR_DIGITS_SCALE);
-  const { fontSize, lineHeight } = TEXT_STYLES.timer;
   const progress =
     mode === 'pomodoro'
       ? seconds / POMODORO_SECONDS
@@ -61,18 +59,32 @@ export function TimerDial({ mode, timer }: TimerDialProps): ReactElement {
 
   return (
     <Dial progress={progress} isPaused={timer?.state === 'paused'}>
-      <AppText
-        role="timer"
-        variant="timer"
-        isTabular
-        style={{ fontSize: fontSize * digitScale, lineHeight: lineHeight * digitScale }}
-      >
-        {formatTimerDigits(seconds)}
-      </AppText>
+      <DialDigits seconds={seconds} />
       <AppText isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {describeTimer(timer)}
       </AppText>
     </Dial>
+  );
+}
+
+/** Only hours and minutes roll: motion on every second would distract from the work. */
+function DialDigits({ seconds }: { seconds: number }): ReactElement {
+  const { colors } = useTheme();
+  const scale = useDialScale() * (seconds < secondsInHour ? 1 : HOUR_DIGITS_SCALE);
+  const digits = formatTimerDigits(seconds);
+  const secondsIndex = digits.lastIndexOf(':');
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={digits}
+      style={[styles.digits, { transform: [{ scale }] }]}
+    >
+      <RollingNumber text={digits.slice(0, secondsIndex)} variant="timer" color={colors.text} />
+      <AppText variant="timer" isTabular>
+        {digits.slice(secondsIndex)}
+      </AppText>
+    </View>
   );
 }
 
@@ -124,5 +136,6 @@ function Dial({ progress, isPaused, children }: DialProps): ReactElement {
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', justifyContent: 'center' },
+  digits: { flexDirection: 'row' },
   finishedCaption: { marginTop: 2, marginBottom: 24 },
 });

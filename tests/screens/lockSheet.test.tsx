@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { createList, createTask } from '../support/listFixtures';
+import { renderApp } from '../support/renderApp';
+
+/** Opens the list and presses its lock row, which opens the sheet or the Paywall. */
+async function renderLockSheet({ pro = true, locked = false } = {}) {
+  const app = await renderApp({ pro, lists: [createList({ locked, tasks: [createTask()] })] });
+  await app.pressButton('Kitchen');
+  await app.pressButton('List options');
+  await app.pressButton(locked ? 'Unlock list' : 'Lock list');
+  return { ...app, readSavedLock: async () => (await app.readSavedList('Kitchen.sheaf')).locked };
+}
+
+it('says that the file is not encrypted', async () => {
+  await renderLockSheet();
+
+  expect(screen.getByText(/The file is not encrypted/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Lock list', 'authenticated', true, false],
+  ['Lock list', 'canceled', false, false],
+  ['Lock list', 'noPasscode', false, false],
+  ['Remove lock', 'authenticated', false, true],
+  ['Remove lock', 'canceled', true, true],
+] as const)(
+  '"%s" with the outcome %s leaves locked=%s',
+  async (buttonName, outcome, expectedLock, locked) => {
+    const { fakes, pressButton, readSavedLock } = await renderLockSheet({ locked });
+    fakes.authenticator.setOutcome(outcome);
+
+    await pressButton(buttonName);
+
+    expect(await readSavedLock()).toBe(expectedLock);
+  },
+);
+
+it('keeps the list open after locking it, with no second prompt', async () => {
+  const { fakes, pressButton } = await renderLockSheet();
+
+  await pressButton('Lock list');
+
+  expect(screen.getByRole('button', { name: 'Buy paint' })).toBeOnTheScreen();
+  expect(fakes.authenticator.getPromptCount()).toBe(1);
+});
+
+it.each([
+  ['a free user locks a list', false],
+  ['a refunded user removes a lock', true],
+])('opens the Paywall when %s', async (_description, locked) => {
+  await renderLockSheet({ pro: false, locked });
+
+  expect(screen.getByRole('listitem', { selected: true })).toHaveTextContent('List lock');
+});
