@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { LIST_FORMAT_VERSION } from './list';
 import { ListFileError } from './listFileError';
 
+const SheafFileSchema = v.object({ formatVersion: v.unknown() });
 const VersionSchema = v.object({ formatVersion: v.number() });
 
 function parseJson(text: string): unknown {
@@ -33,9 +34,10 @@ export function parseFields<Output>(
 /** Parses a JSON object with `formatVersion` 1. Throws a `ListFileError` for any other text. */
 export function parseVersionedJson(text: string): object {
   const value = parseJson(text);
-  if (!v.is(VersionSchema, value)) throw new ListFileError({ kind: 'unknownFormat' });
-  if (value.formatVersion !== LIST_FORMAT_VERSION) {
-    throw new ListFileError({ kind: 'unsupportedVersion', formatVersion: value.formatVersion });
+  if (!v.is(SheafFileSchema, value)) throw new ListFileError({ kind: 'unknownFormat' });
+  const { formatVersion } = parseFields(VersionSchema, value);
+  if (formatVersion !== LIST_FORMAT_VERSION) {
+    throw new ListFileError({ kind: 'unsupportedVersion', formatVersion });
   }
   return value;
 }

@@ -45,7 +45,7 @@ function assertUniqueIds(tasks: Task[]): void {
 }
 
 /** valibot's loose objects drop these unknown keys, which are harmless, along with `__proto__`. */
-const DROPPED_KEY_PATTERN = /"(?:constructor|prototype)"\s*:/;
+const DROPPED_KEYS = ['constructor', 'prototype'];
 
 function restoreDroppedKeys(source: unknown, target: unknown): void {
   if (source === target || !(typeof source === 'object' && typeof target === 'object')) return;
@@ -63,7 +63,7 @@ export function parseListFile(text: string): ListFile {
   assertTaskCount(value);
   const list = parseFields(ListFileSchema, value);
   assertUniqueIds(list.tasks);
-  if (DROPPED_KEY_PATTERN.test(text)) restoreDroppedKeys(value, list);
+  if (DROPPED_KEYS.some((key) => text.includes(`"${key}"`))) restoreDroppedKeys(value, list);
   sizeEstimates.set(list.tasks, text.length * MAX_BYTES_PER_CODE_UNIT);
   return list;
 }
@@ -80,9 +80,15 @@ export function serializeListFile(list: ListFile): string {
 function findEditedTasks(previousTasks: Task[], tasks: Task[]): Task[] {
   const indexShift = previousTasks.length - tasks.length;
   const editedIds = new Set<string>();
+  let lastMatchIndex = -1;
   tasks.forEach((task, index) => {
-    const isUnchanged = task === previousTasks[index] || task === previousTasks[index + indexShift];
-    if (!isUnchanged) editedIds.add(task.id);
+    // An unchanged task keeps its index, counted from the start or from the end, and matches once.
+    const matchIndex = task === previousTasks[index] ? index : index + indexShift;
+    if (matchIndex > lastMatchIndex && task === previousTasks[matchIndex]) {
+      lastMatchIndex = matchIndex;
+    } else {
+      editedIds.add(task.id);
+    }
   });
   return tasks.filter((task) => editedIds.has(task.id));
 }

@@ -33,7 +33,7 @@ function formatProblem(problem: ListFileProblem): string {
     case 'invalidJson':
       return 'Invalid JSON: the text is malformed or truncated';
     case 'unknownFormat':
-      return 'Unknown format: expected an object with a numeric formatVersion';
+      return 'Unknown format: expected an object with a formatVersion';
     case 'unsupportedVersion':
       return `Unsupported formatVersion: expected ${LIST_FORMAT_VERSION}, received ${problem.formatVersion}`;
     case 'missingField':

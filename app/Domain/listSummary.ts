@@ -1,9 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { type CalendarDate, toCalendarDate } from './calendarDate';
-import type { ListFile } from './list';
+import type { ListFile, Task, TimeEntry } from './list';
 
 // Longer than the longest calendar day in any time zone.
 const RECENT_COMPLETION_MS = 2 * millisecondsInDay;
+// Longer than a calendar week.
+const RECENT_TIME_ENTRY_MS = 8 * millisecondsInDay;
 
 /** An open task that has a due date. */
 export interface DatedTask {
@@ -25,11 +27,28 @@ export interface ListSummary {
   datedTasks: DatedTask[];
   /** The `doneAt` of each recently completed task, for `countTasksDoneOn`. */
   recentDoneTimes: string[];
+  /** The past week's time entries of tasks and subtasks. Empty in a locked list. */
+  recentTimeEntries: Pick<TimeEntry, 'startedAt' | 'seconds'>[];
 }
 
 export function lockSummary(summary: ListSummary): ListSummary {
   const datedTasks = summary.datedTasks.map((task) => ({ ...task, title: null }));
-  return { ...summary, locked: true, datedTasks };
+  return { ...summary, locked: true, datedTasks, recentTimeEntries: [] };
+}
+
+function findRecentTimeEntries(tasks: Task[], now: Date): ListSummary['recentTimeEntries'] {
+  const earliestTime = now.getTime() - RECENT_TIME_ENTRY_MS;
+  const recentEntries: ListSummary['recentTimeEntries'] = [];
+
+  function addIfRecent({ startedAt, seconds }: TimeEntry): void {
+    if (Date.parse(startedAt) >= earliestTime) recentEntries.push({ startedAt, seconds });
+  }
+
+  for (const task of tasks) {
+    task.timeEntries.forEach(addIfRecent);
+    for (const subtask of task.subtasks) subtask.timeEntries.forEach(addIfRecent);
+  }
+  return recentEntries;
 }
 
 export function summarizeList(list: ListFile, now: Date): ListSummary {
@@ -49,8 +68,17 @@ export function summarizeList(list: ListFile, now: Date): ListSummary {
     }
   }
 
-  const counts = { taskCount: tasks.length, openTaskCount };
-  const summary = { id, name, locked, theme, ...counts, datedTasks, recentDoneTimes };
+  const summary = {
+    id,
+    name,
+    locked,
+    theme,
+    taskCount: tasks.length,
+    openTaskCount,
+    datedTasks,
+    recentDoneTimes,
+    recentTimeEntries: findRecentTimeEntries(tasks, now),
+  };
   return locked ? lockSummary(summary) : summary;
 }
 

@@ -27,3 +27,9 @@ export function isWithinDirectory(path: string, directoryPath: string): boolean 
     directoryPath === ROOT_PATH || path === directoryPath || path.startsWith(`${directoryPath}/`)
   );
 }
+
+/** Returns every directory above `path`, except the root. */
+export function getAncestorPaths(path: string): string[] {
+  const parentPath = getParentPath(path);
+  return parentPath === ROOT_PATH ? [] : [...getAncestorPaths(parentPath), parentPath];
+}

@@ -1,4 +1,5 @@
 import { ArchiveError } from '@Domain/archiveError';
+import { ImportError } from '@Domain/import/importError';
 import {
   BYTES_PER_KILOBYTE,
   BYTES_PER_MEGABYTE,
@@ -13,6 +14,7 @@ import { type FieldPath, ListFileError, type ListFileProblem } from '@Domain/lis
 import { MAX_TITLE_LENGTH } from '@Domain/title';
 import { FileTooLargeError } from '@Services/FileExchange/fileExchange';
 import { FileStoreError } from '@Services/Storage/fileStore';
+import { describeImportError } from './describeImportError';
 import { getText } from './getText';
 
 function describeField(fieldPath: FieldPath): string {
@@ -39,6 +41,12 @@ function describeInvalidField(fieldPath: FieldPath): string {
         field,
         maxKilobytes: MAX_NOTES_BYTES / BYTES_PER_KILOBYTE,
       });
+    case 'createdAt':
+    case 'updatedAt':
+    case 'doneAt':
+    case 'dueAt':
+    case 'startedAt':
+      return getText('errors.file.invalidInstant', { field });
     default:
       return getText('errors.file.invalidField', { field });
   }
@@ -66,6 +74,7 @@ function describeProblem(problem: ListFileProblem): string {
 export function describeError(error: unknown): string {
   if (error instanceof ListFileError) return describeProblem(error.problem);
   if (error instanceof FileStoreError) return getText(`errors.fileStore.${error.code}`);
+  if (error instanceof ImportError) return describeImportError(error);
   if (error instanceof FileTooLargeError) {
     return getText('errors.fileTooLarge', { maxMegabytes: error.maxBytes / BYTES_PER_MEGABYTE });
   }

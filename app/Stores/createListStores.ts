@@ -9,10 +9,10 @@ import { createLocationSession, type SessionListener } from '@Persistence/Lists/
 import { getSaveError } from '@Persistence/Lists/sessionState';
 import type { KeyValueStore } from '@Services/KeyValue/keyValueStore';
 import type { AppPhase, Lifecycle } from '@Services/Lifecycle/lifecycle';
-import type { Storage } from '@Services/Storage/storage';
+import type { Storage, StorageLocation } from '@Services/Storage/storage';
 import { createDocumentsStore, type DocumentsStore } from './documentsStore';
 import { createLibraryActions } from './libraryActions';
-import type { LibraryStore } from './libraryStore';
+import type { LibraryStore, SwitchOptions } from './libraryStore';
 import { createListPublisher } from './listPublisher';
 import type { MessageStore } from './messageStore';
 import type { SettingsStore } from './settingsStore';
@@ -92,6 +92,35 @@ export function createListStores(dependencies: Dependencies): ListStores {
     else flushBeforeSuspension(session).catch(listener.onSaveError);
   }
 
+  async function replaceSession(
+    location: StorageLocation,
+    { shouldMoveLists, onProgress }: SwitchOptions,
+  ): Promise<string[]> {
+    const source = session;
+    const target = createLocationSession(storage, location.storageRoot, debouncer, listener);
+    const copies = shouldMoveLists ? await copyLists(source, target.files, onProgress) : null;
+    await flushPendingWrites(source);
+
+    session = target;
+    const lastListCopy = copies?.get(settings.getState().lastListPath ?? '');
+    settings.updateSettings({ ...location, lastListPath: lastListCopy?.targetPath ?? null });
+    publisher.closeSession(source);
+    firstScan = scanLocation(target);
+    return copies === null ? [] : deleteCopiedLists(source, target.files, copies);
+  }
+
+  async function switchLocation(
+    location: StorageLocation,
+    options: SwitchOptions,
+  ): Promise<{ skippedNames: string[] }> {
+    await waitUntilLoaded();
+    const isSameLocation = location.storageRoot === settings.getState().storageRoot;
+    const skippedNames = isSameLocation ? [] : await replaceSession(location, options);
+    // Picking a location again renews access to it, and a new one can contain the previous one.
+    await refreshLibrary();
+    return { skippedNames };
+  }
+
   const library: LibraryStore = {
     ...publisher.libraryState,
     ...createLibraryActions(publisher.libraryState, () => session),
@@ -100,26 +129,7 @@ export function createListStores(dependencies: Dependencies): ListStores {
     refreshLibrary,
     setLastList: (listKey) =>
       settings.updateSettings({ lastListPath: session.lists.get(listKey)?.path ?? null }),
-    switchLocation: async (location, { shouldMoveLists, onProgress }) => {
-      await waitUntilLoaded();
-      if (location.storageRoot === settings.getState().storageRoot) {
-        settings.updateSettings(location);
-        await refreshLibrary();
-        return { skippedNames: [] };
-      }
-      const source = session;
-      const target = createLocationSession(storage, location.storageRoot, debouncer, listener);
-      const copies = shouldMoveLists ? await copyLists(source, target.files, onProgress) : null;
-      await flushPendingWrites(source);
-
-      session = target;
-      firstScan = scanLocation(target);
-      const lastListCopy = copies?.get(settings.getState().lastListPath ?? '');
-      settings.updateSettings({ ...location, lastListPath: lastListCopy?.targetPath ?? null });
-      publisher.closeSession(source);
-      await firstScan;
-      return { skippedNames: copies ? await deleteCopiedLists(source, target.files, copies) : [] };
-    },
+    switchLocation,
     start: () => {
       const stopDebouncer = debouncer.start();
       const unsubscribe = lifecycle.subscribeToPhase(handlePhaseChange);

@@ -17,7 +17,7 @@ export interface LibraryState {
 
 type ProgressListener = (completedCount: number, totalCount: number) => void;
 
-interface SwitchOptions {
+export interface SwitchOptions {
   shouldMoveLists: boolean;
   onProgress?: ProgressListener;
 }

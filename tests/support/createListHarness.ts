@@ -17,6 +17,10 @@ interface HarnessOptions {
   keyValueStore?: ReturnType<typeof createFakeKeyValueStore>;
 }
 
+function getTitles(list: ListFile) {
+  return list.tasks.map((task) => task.title);
+}
+
 /** Starts the list stores on fakes, without waiting for the first scan. */
 export function launchListStores(options: HarnessOptions = {}) {
   const { storage = createFakeStorage(), keyValueStore = createFakeKeyValueStore() } = options;
@@ -58,9 +62,16 @@ export function launchListStores(options: HarnessOptions = {}) {
     getKey: (path: string) => getEntry(path).key,
     getEntryPaths: () => library.getState().entries.map((entry) => entry.path),
     getDocument: (listKey: ListKey) => selectDocument(documents.getState(), listKey),
-    getSavedTitles: (path: string) => getSavedList(path).tasks.map((task) => task.title),
-    readTitles: async (listKey: ListKey) =>
-      (await documents.readList(listKey)).tasks.map((task) => task.title),
+    getSavedTitles: (path: string) => getTitles(getSavedList(path)),
+    readTitles: async (listKey: ListKey) => getTitles(await documents.readList(listKey)),
+    /** Resolves to the task titles of each earlier version, newest first. */
+    readVersionTitles: async (listKey: ListKey) => {
+      const versions = await library.listEarlierVersions(listKey);
+      const lists = await Promise.all(
+        versions.map(({ id }) => library.readEarlierVersion(listKey, id)),
+      );
+      return lists.map(getTitles);
+    },
     /** Opens the list as a screen does, and resolves to its key once it has loaded. */
     openPath: async (path: string) => {
       const listKey = getEntry(path).key;

@@ -25,6 +25,7 @@ export const errors = {
     missingField: '%{field} is missing.',
     invalidField: "%{field} has a value that Sheaf can't use.",
     invalidTitle: '%{field} must be text of 1 to %{maxLength} characters.',
+    invalidInstant: '%{field} must be a real date, written like 2027-01-31T09:00:00Z.',
     invalidNotes: '%{field} must be text of at most %{maxKilobytes} KB.',
     duplicateId: '%{field} is the same as an earlier one.',
     tooLarge: 'A list can be at most %{maxMegabytes} MB.',

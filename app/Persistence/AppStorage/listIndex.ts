@@ -35,6 +35,7 @@ const SummarySchema = v.object({
     }),
   ),
   recentDoneTimes: v.array(v.string()),
+  recentTimeEntries: v.array(v.object({ startedAt: v.string(), seconds: v.number() })),
 });
 
 const IndexSchema = v.object({

@@ -112,6 +112,21 @@ export function moveDirectory(
   return relocateDirectory(session, path, joinPath(parentPath, getBaseName(path)));
 }
 
+/** Deletes each of `paths` that is empty, children before their parents. */
+export async function deleteEmptyDirectories(
+  session: LocationSession,
+  paths: string[],
+): Promise<void> {
+  for (const path of [...paths].sort().reverse()) {
+    try {
+      await session.files.deleteEmptyDirectory(path);
+      session.directoryPaths.delete(path);
+    } catch (error) {
+      if (!(error instanceof FileStoreError && error.code === 'notEmpty')) throw error;
+    }
+  }
+}
+
 /** Deletes the downloaded lists that the user has seen inside, then each directory left empty. */
 export async function deleteDirectory(
   session: LocationSession,
@@ -123,15 +138,7 @@ export async function deleteDirectory(
       await deleteList(tracked.key);
   }
   return runLibraryOperation(session, async () => {
-    const childrenFirstPaths = getDirectoriesWithin(session, directoryPath).sort().reverse();
-    for (const path of childrenFirstPaths) {
-      try {
-        await session.files.deleteEmptyDirectory(path);
-        session.directoryPaths.delete(path);
-      } catch (error) {
-        if (!(error instanceof FileStoreError && error.code === 'notEmpty')) throw error;
-      }
-    }
+    await deleteEmptyDirectories(session, getDirectoriesWithin(session, directoryPath));
     return { isKept: session.directoryPaths.has(directoryPath) };
   });
 }

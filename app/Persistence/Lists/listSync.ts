@@ -106,7 +106,7 @@ function runListOperation(
         await fallBackToLocalCopy(session, tracked).catch(session.listener.onBackupError);
       }
       await storeUnsavedEdit(session, tracked).catch((error: unknown) => {
-        tracked.error = toError(error);
+        tracked.error ??= toError(error);
       });
     }),
   );

@@ -1,5 +1,8 @@
+import { areBytesEqual } from '@Domain/byteEquality';
 import { ListFileError } from '@Domain/listFileError';
+import { getAncestorPaths } from '@Domain/path';
 import { type FileStore, FileStoreError } from '@Services/Storage/fileStore';
+import { deleteEmptyDirectories } from './directoryOperations';
 import { deleteLocalCopy, untrackList } from './listTracking';
 import {
   createPathAllocator,
@@ -27,10 +30,7 @@ async function hasFileContent(files: FileStore, path: string, bytes: Uint8Array)
   const entry = await files.getEntry(path);
   if (entry?.kind !== 'file' || !entry.isDownloaded) return false;
   if (entry.size !== null && entry.size > bytes.length) return false;
-  const fileBytes = await files.readBytes(path);
-  return (
-    fileBytes.length === bytes.length && fileBytes.every((byte, index) => byte === bytes[index])
-  );
+  return areBytesEqual(await files.readBytes(path), bytes);
 }
 
 function canMove(tracked: TrackedList): boolean {
@@ -98,11 +98,17 @@ export function deleteCopiedLists(
   }
 
   return runLibraryOperation(session, async () => {
+    const lists = [...session.lists.values()];
     const skippedNames: string[] = [];
-    for (const tracked of [...session.lists.values()]) {
-      const isMoved = await tracked.enqueue(() => finishMove(tracked));
-      if (!isMoved) skippedNames.push(getListName(tracked));
+    for (const tracked of lists) {
+      // The location has already changed, so a failure only means that the source stays.
+      const [result] = await Promise.allSettled([tracked.enqueue(() => finishMove(tracked))]);
+      if (result.status === 'rejected' || !result.value) skippedNames.push(getListName(tracked));
     }
+    const vacatedPaths = lists.flatMap(({ isRemoved, path }) =>
+      isRemoved ? getAncestorPaths(path) : [],
+    );
+    await Promise.allSettled([deleteEmptyDirectories(session, [...new Set(vacatedPaths)])]);
     return skippedNames;
   });
 }

@@ -1,5 +1,5 @@
 import type { ListKey } from '@Domain/list';
-import { getParentPath, ROOT_PATH } from '@Domain/path';
+import { getAncestorPaths } from '@Domain/path';
 import { type FileStore, FileStoreError } from '@Services/Storage/fileStore';
 import type { Storage } from '@Services/Storage/storage';
 import { type DeletedLists, openDeletedLists } from '../AppStorage/deletedLists';
@@ -109,8 +109,5 @@ export function toError(thrownValue: unknown): Error {
 }
 
 export function addParentDirectories(session: LocationSession, path: string): void {
-  const parentPath = getParentPath(path);
-  if (parentPath === ROOT_PATH) return;
-  session.directoryPaths.add(parentPath);
-  addParentDirectories(session, parentPath);
+  for (const ancestorPath of getAncestorPaths(path)) session.directoryPaths.add(ancestorPath);
 }

@@ -84,6 +84,7 @@ export function buildEntries(
   lockedListIds: ReadonlySet<string>,
 ): ListEntry[] {
   const entries = [...session.lists.values()]
+    .filter((tracked) => getCurrentSummary(tracked) !== null || tracked.error !== null)
     .map((tracked) => buildEntry(tracked, lockedListIds))
     .sort((first, second) => (first.path < second.path ? -1 : 1));
   return linkDuplicates(entries);
