@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const { compilerOptions } = require('./tsconfig.json');
 
-const ES_MODULE_PACKAGES = ['@10play', 'lucide-react-native', 'marked'];
+const ES_MODULE_PACKAGES = ['@10play', '@notifee', 'lucide-react-native', 'marked'];
 const layerNames = Object.keys(compilerOptions.paths).map((alias) => alias.slice(1, -2));
 const moduleNameMapper = {
   [`^@(${layerNames.join('|')})/(.*)$`]: '<rootDir>/app/$1/$2',

@@ -28,6 +28,7 @@ export function createLauncher(createEmptyFakes: () => FakeServices): Launcher {
   function launchApp(services: Services, fakes: FakeServices): void {
     store.setState(({ instance }) => ({
       instance: { id: (instance?.id ?? 0) + 1, services, fakes },
+      previewLabel: null,
     }));
   }
 

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@Domain/calendarDate';
-import { createSampleFiles } from './sampleLists';
+import { createSampleFiles, KITCHEN_PATH } from './sampleLists';
 import { createSampleCountdowns, createSampleHabits } from './sampleTrackers';
 import type { Seed } from './seedFakes';
 
@@ -8,6 +8,7 @@ export function createSampleSeed(today: CalendarDate): Seed {
   return {
     location: 'cloud',
     pro: true,
+    settings: { widgetListPath: KITCHEN_PATH },
     files: createSampleFiles(today),
     countdowns: createSampleCountdowns(today),
     habits: createSampleHabits(today),

@@ -3,8 +3,14 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+interface SheetHostProps {
+  children: ReactNode;
+  /** Drawn above the sheets. */
+  overlay: ReactNode;
+}
+
 /** Draws open sheets above `children`, and hides `children` from screen readers meanwhile. */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ children, overlay }: SheetHostProps): ReactElement {
   const [sheetIds, setSheetIds] = useState<string[]>([]);
   const sheetStack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
   return (
@@ -14,6 +20,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           {children}
         </View>
       </Portal.Host>
+      {overlay}
     </SheetStackContext>
   );
 }

@@ -75,8 +75,8 @@ const PALETTE: Record<ThemeId, Record<ColorMode | 'fill' | 'gradientEnd', string
 
 const TINT_OPACITY: Record<ColorMode, number> = { light: 0.09, dark: 0.14 };
 const BORDER_OPACITY = 0.12;
-/** The share of a premium theme's fill in its backgrounds. */
-const PREMIUM_BLEND_RATIO: Record<ColorMode, number> = { light: 0.035, dark: 0.1 };
+/** The share of a premium theme's color in its backgrounds. */
+const PREMIUM_BLEND_RATIO: Record<ColorMode, number> = { light: 0.033, dark: 0.14 };
 
 /** Returns `color` as `#RRGGBBAA`. */
 export function applyOpacity(color: string, opacity: number): string {
@@ -91,14 +91,14 @@ function buildHue(themeId: ThemeId, mode: ColorMode): Hue {
 function buildNeutrals(themeId: ThemeId, mode: ColorMode): NeutralColors {
   const neutrals = NEUTRALS[mode];
   if (!isPremiumTheme(themeId)) return neutrals;
-  const blendFill = (color: string): string =>
-    Color(color).mix(Color(PALETTE[themeId].fill), PREMIUM_BLEND_RATIO[mode]).hex();
+  const blendThemeColor = (color: string): string =>
+    Color(color).mix(Color(PALETTE[themeId].gradientEnd), PREMIUM_BLEND_RATIO[mode]).hex();
   return {
     ...neutrals,
-    background: blendFill(neutrals.background),
-    surface: blendFill(neutrals.surface),
-    surfaceRaised: blendFill(neutrals.surfaceRaised),
-    tabBar: blendFill(neutrals.tabBar),
+    background: blendThemeColor(neutrals.background),
+    surface: blendThemeColor(neutrals.surface),
+    surfaceRaised: blendThemeColor(neutrals.surfaceRaised),
+    tabBar: blendThemeColor(neutrals.tabBar),
   };
 }
 

@@ -9,6 +9,10 @@ interface SheetStack {
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 
+export function useHasOpenSheet(): boolean {
+  return useRequiredContext(SheetStackContext, 'SheetStackContext').sheetIds.length > 0;
+}
+
 /** Registers the caller as an open sheet while it is mounted, and returns whether another covers it. */
 export function useSheetRegistration(): { isCovered: boolean } {
   const { sheetIds, setSheetIds } = useRequiredContext(SheetStackContext, 'SheetStackContext');

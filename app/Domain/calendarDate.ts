@@ -25,7 +25,8 @@ export function isCalendarDate(text: string): boolean {
 }
 
 export function toCalendarDate(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  const utcMidnight = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
+  return fromEpochDay(utcMidnight / millisecondsInDay);
 }
 
 export function toTimeOfDay(instant: Date): TimeOfDay {

@@ -6,7 +6,7 @@ import {
   type TextVariant,
 } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeContext';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 
 /** Returns the props that give a TextInput the app's font and colors. Spread them, then extend `style`. */
 export function useTextInputProps(variant: TextVariant, weight: FontWeight): TextInputProps {
@@ -19,6 +19,9 @@ export function useTextInputProps(variant: TextVariant, weight: FontWeight): Tex
     cursorColor: colors.accent,
     selectionHandleColor: colors.accent,
     // No lineHeight: on iOS it moves a single-line input's text off center.
-    style: { fontFamily: FONT_FAMILY[weight], fontSize, color: colors.text, padding: 0 },
+    style: [styles.input, { fontFamily: FONT_FAMILY[weight], fontSize, color: colors.text }],
   };
 }
+
+// Android pads a TextInput by default.
+const styles = StyleSheet.create({ input: { padding: 0 } });

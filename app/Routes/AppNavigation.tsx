@@ -31,13 +31,12 @@ export function AppNavigation(): ReactNode {
   if (initialState === null || (!areFontsLoaded && fontError === null)) return null;
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState} onReady={handleReady}>
-      <SheetHost>
+      <SheetHost overlay={<MessageBar />}>
         <TimerBarLayout>
           <StackNavigator />
         </TimerBarLayout>
         <ConflictSheet />
       </SheetHost>
-      <MessageBar />
       {isReady && <ExternalNavigation />}
     </NavigationContainer>
   );

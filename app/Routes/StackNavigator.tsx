@@ -21,13 +21,19 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 // Not a native modal presentation: on iOS that would cover the sheets and the message bar.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
+// From iOS 26 a swipe anywhere goes back, which would compete with swipe to complete.
+const EDGE_BACK_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** `getComponent` defers the evaluation of a screen's modules until the screen first opens. */
 export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />
+      <Stack.Screen
+        name="ListDetail"
+        getComponent={() => ListDetailScreen}
+        options={EDGE_BACK_OPTIONS}
+      />
       <Stack.Screen name="TaskDetail" getComponent={() => TaskDetailScreen} />
       <Stack.Screen name="Notes" getComponent={() => NotesScreen} />
       <Stack.Screen name="Today" getComponent={() => TodayScreen} />

@@ -4,15 +4,17 @@ import { useEffect, useState } from 'react';
 
 /** Returns the launch routes: the last list above Lists, or Lists alone. Null while loading. */
 export function useInitialState(): InitialState | null {
-  const { library } = useStores();
+  const { library, links } = useStores();
   const [initialState, setInitialState] = useState<InitialState | null>(null);
 
   useEffect(() => {
     void library.loadLastList().then((listKey) => {
-      const listRoutes = listKey === null ? [] : [{ name: 'ListDetail', params: { listKey } }];
+      // A launch link takes precedence; a locked last list would otherwise prompt under it.
+      const shouldRestore = listKey !== null && links.getState().pendingUrl === null;
+      const listRoutes = shouldRestore ? [{ name: 'ListDetail', params: { listKey } }] : [];
       setInitialState({ routes: [{ name: 'Tabs' }, ...listRoutes] });
     });
-  }, [library]);
+  }, [library, links]);
 
   return initialState;
 }

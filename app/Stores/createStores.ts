@@ -6,6 +6,7 @@ import { createListStores } from './createListStores';
 import type { DocumentsStore } from './documentsStore';
 import { createHabitsStore, type HabitsStore } from './habitsStore';
 import type { LibraryStore } from './libraryStore';
+import { createLinksStore, type LinksStore } from './linksStore';
 import { createListTreeStore, type ListTreeStore } from './listTreeStore';
 import { createListViewsStore, type ListViewsStore } from './listViewsStore';
 import { createLockStore, type LockStore } from './lockStore';
@@ -22,6 +23,7 @@ export type Stores = {
   clock: ClockStore;
   messages: MessageStore;
   settings: SettingsStore;
+  links: LinksStore;
   pro: ProStore;
   library: LibraryStore;
   documents: DocumentsStore;
@@ -44,6 +46,7 @@ export function createStores(services: Services): Stores {
     clock: createClockStore(services),
     messages: createMessageStore(),
     settings: createSettingsStore(services),
+    links: createLinksStore(services),
   };
   const baseDependencies = { ...services, ...baseStores };
   const dataStores = {

@@ -13,6 +13,10 @@ const PAGE_CSS = `
 /** Shows the app at phone width, and adds what react-native-web lacks. */
 export function adaptBrowserPage(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
+  // Focusing a field in a sheet that is still sliding in would scroll the sheet's container.
+  HTMLInputElement.prototype.focus = function focusWithoutScroll() {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 }

@@ -7,6 +7,7 @@ import { createFakeStorage } from '../fakeStorage';
 import { IframeEditorView } from '../IframeEditorView';
 import { createLauncher, type Launcher } from '../launcher';
 import { restoreFakeBilling } from '../restoreFakeBilling';
+import { adaptBrowserGestures } from './adaptBrowserGestures';
 import { adaptBrowserPage } from './adaptBrowserPage';
 import { IndexedDbMap } from './IndexedDbMap';
 
@@ -20,6 +21,7 @@ declare global {
 /** Starts on fakes whose data persists, so that a page reload is a relaunch. */
 export function launchInBrowser(): Launcher {
   adaptBrowserPage();
+  adaptBrowserGestures();
   const fileNodes = new IndexedDbMap<FakeNode>();
 
   function createPersistentFakes(): FakeServices {

@@ -6,7 +6,7 @@ interface Point {
   y: number;
 }
 
-const NOW = new Date('2027-01-09T09:41:00Z');
+export const NOW = new Date('2027-01-09T09:41:00Z');
 const MOVE_STEP_COUNT = 12;
 
 export async function getCenter(locator: Locator): Promise<Point> {
@@ -14,9 +14,9 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function createAppDriver(page: Page) {
+export async function createAppDriver(page: Page) {
   const session = await page.context().newCDPSession(page);
-  let touchPoint: Point;
+  let touchPoint: Point | undefined;
 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
   await page.clock.setSystemTime(NOW);
@@ -60,7 +60,11 @@ async function createAppDriver(page: Page) {
         });
       }
     },
-    endTouch: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+    endTouch: async () => {
+      if (touchPoint)
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      touchPoint = undefined;
+    },
   };
 }
 
@@ -69,9 +73,7 @@ export type AppDriver = Awaited<ReturnType<typeof createAppDriver>>;
 /** Adds the `app` fixture: a fresh install on 9 January 2027 at 09:41. An uncaught page error fails the test. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, runTest) => {
-    const pageErrors: string[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     await runTest(await createAppDriver(page));
-    expect(pageErrors).toEqual([]);
+    expect(await page.pageErrors()).toEqual([]);
   },
 });

@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { CREATE_BUTTON_SIZE, MIN_HIT_SIZE, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '@Constants/layout';
+import { useHasOpenSheet } from '@Contexts/SheetStackContext';
 import { useStores } from '@Contexts/StoresContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { type ReactNode, useEffect } from 'react';
@@ -16,7 +17,8 @@ const MESSAGE_DURATION_MS = 5000;
 export function MessageBar(): ReactNode {
   const { messages } = useStores();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const hasOpenSheet = useHasOpenSheet();
   const isAboveTabBar = useTopRouteName() === 'Tabs';
   const message = useStore(messages, (state) => state.message);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -29,6 +31,7 @@ export function MessageBar(): ReactNode {
   if (message === null) return null;
   const { id, text, action } = message;
   const tabBarHeight = isAboveTabBar ? TAB_BAR_HEIGHT + CREATE_BUTTON_SIZE / 2 : 0;
+  const paddingBottom = Math.max(keyboardHeight, bottom + tabBarHeight);
 
   function runAction(): void {
     messages.dismissMessage(id);
@@ -41,7 +44,8 @@ export function MessageBar(): ReactNode {
       visible
       duration={MESSAGE_DURATION_MS}
       onDismiss={() => messages.dismissMessage(id)}
-      wrapperStyle={{ paddingBottom: Math.max(keyboardHeight, bottom + tabBarHeight) }}
+      // A sheet's main action is at the bottom, so the bar moves to the top.
+      wrapperStyle={hasOpenSheet ? { top, bottom: 'auto' } : { paddingBottom }}
       style={styles.bar}
       contentStyle={styles.content}
     >

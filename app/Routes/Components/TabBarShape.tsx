@@ -5,7 +5,8 @@ import { Path, Svg } from 'react-native-svg';
 
 const NOTCH_WIDTH = 112;
 const NOTCH_HEIGHT = 44;
-const NOTCH_PATH = 'M0 0h4C25 0 19 37 56 37S87 0 108 0h4V44H0z';
+const NOTCH_CURVE = 'M4 0C25 0 19 37 56 37S87 0 108 0';
+const NOTCH_PATH = `${NOTCH_CURVE}H${NOTCH_WIDTH}V${NOTCH_HEIGHT}H0V0z`;
 const CORNER_RADIUS = 20;
 
 /** The bar's background: two flexible sides around a notch of fixed width. */
@@ -17,6 +18,7 @@ export function TabBarShape(): ReactElement {
       <View style={[styles.left, fillStyle]} />
       <View>
         <Svg width={NOTCH_WIDTH} height={NOTCH_HEIGHT}>
+          <Path d={NOTCH_CURVE} fill={colors.background} />
           <Path d={NOTCH_PATH} fill={colors.tabBar} />
         </Svg>
         <View style={[styles.underNotch, fillStyle]} />
