@@ -21,3 +21,9 @@ export function getDueTime(dueAt: string): TimeOfDay | null {
 export function buildDueAt(date: CalendarDate, time: TimeOfDay | null): string {
   return time === null ? date : toLocalInstant(date, time).toISOString();
 }
+
+/** A sort key. A date with no time follows that day's times; a task with no date is last. */
+export function getDueTimestamp({ dueAt }: { dueAt: string | null }): number {
+  if (dueAt === null) return Number.MAX_SAFE_INTEGER;
+  return hasDueTime(dueAt) ? Date.parse(dueAt) : toLocalInstant(dueAt, '23:59').getTime() + 1;
+}

@@ -1,0 +1,19 @@
+import { SCREEN_MARGIN } from '@Constants/layout';
+import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+/** The virtualized counterpart of ScreenScrollView. */
+export function ScreenList<Item>(listProps: FlashListProps<Item>): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Anchoring the first visible row would scroll newly inserted rows out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom }}
+      {...listProps}
+    />
+  );
+}
