@@ -1,5 +1,10 @@
 type ArchiveErrorCode =
-  'invalidZip' | 'missingManifest' | 'multipleManifests' | 'unsafePath' | 'undecodablePath';
+  | 'invalidZip'
+  | 'missingManifest'
+  | 'invalidManifest'
+  | 'multipleManifests'
+  | 'unsafePath'
+  | 'undecodablePath';
 
 /** A file that cannot be restored as an export. `entryName` is the zip entry at fault, if any. */
 export class ArchiveError extends Error {

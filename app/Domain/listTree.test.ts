@@ -1,6 +1,6 @@
 import { getListFileStem } from './fileName';
 import type { ListEntry } from './listEntry';
-import { buildTreeRows } from './listTree';
+import { buildTreeRows, isSameTree } from './listTree';
 
 function createEntries(paths: string[]) {
   return paths.map(
@@ -10,7 +10,8 @@ function createEntries(paths: string[]) {
 
 function describeTree(directoryPaths: string[], listPaths: string[], collapsedPaths = []) {
   return buildTreeRows(directoryPaths, createEntries(listPaths), collapsedPaths).map(
-    (row) => `${row.depth} ${row.kind} ${row.kind === 'list' ? row.entry.name : row.path}`,
+    (row) =>
+      `${row.depth} ${row.kind} ${row.kind === 'list' ? getListFileStem(row.listKey) : row.path}`,
   );
 }
 
@@ -59,7 +60,17 @@ it('puts a further copy after its original when their names are equal', () => {
   const copy = { ...original, key: 'copy', path: 'Home (2).sheaf', originalKey: original.key };
 
   expect(buildTreeRows([], [copy, original], [])).toMatchObject([
-    { entry: original },
-    { entry: copy },
+    { listKey: 'Home.sheaf' },
+    { listKey: 'copy' },
   ]);
+});
+
+it.each([
+  [{ isLocked: true }, true],
+  [{ name: 'House' }, false],
+  [{ path: 'Work/Home.sheaf' }, false],
+])('compares trees after the change %j as %s', (changes, expectedResult) => {
+  const [entry] = createEntries(['Home.sheaf']);
+
+  expect(isSameTree([entry], [{ ...entry, ...changes }])).toBe(expectedResult);
 });

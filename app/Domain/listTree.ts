@@ -1,3 +1,4 @@
+import type { ListKey } from './list';
 import type { ListEntry } from './listEntry';
 import { getBaseName, getParentPath, ROOT_PATH } from './path';
 import { compareText } from './textOrder';
@@ -13,7 +14,7 @@ export interface DirectoryTreeRow {
 
 export type TreeRow =
   | DirectoryTreeRow
-  | { kind: 'list'; entry: ListEntry; depth: number }
+  | { kind: 'list'; listKey: ListKey; depth: number }
   | { kind: 'emptyDirectory'; path: string; depth: number };
 
 interface DirectoryNode {
@@ -59,6 +60,18 @@ function buildTree(directoryPaths: string[], entries: ListEntry[]): DirectoryNod
   return getOrCreateNode(ROOT_PATH);
 }
 
+const TREE_FIELDS = ['key', 'path', 'name', 'originalKey'] as const;
+
+/** Returns true when both arrays give the same rows, for example after a change of task counts. */
+export function isSameTree(firstEntries: ListEntry[], secondEntries: ListEntry[]): boolean {
+  return (
+    firstEntries.length === secondEntries.length &&
+    firstEntries.every((entry, index) =>
+      TREE_FIELDS.every((field) => entry[field] === secondEntries[index]?.[field]),
+    )
+  );
+}
+
 /** Flattens the visible part of the tree. Each directory holds its subdirectories, then its lists. */
 export function buildTreeRows(
   directoryPaths: string[],
@@ -81,7 +94,7 @@ export function buildTreeRows(
   function appendContents(node: DirectoryNode, depth: number): void {
     for (const child of node.children.sort(compareByName)) appendDirectory(child, depth);
     for (const entry of node.entries.sort(compareEntries))
-      rows.push({ kind: 'list', entry, depth });
+      rows.push({ kind: 'list', listKey: entry.key, depth });
   }
 
   appendContents(buildTree(directoryPaths, entries), 0);

@@ -5,7 +5,7 @@ import { selectDocument } from '@Stores/documentsStore';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-interface SaveStatus {
+export interface SaveStatus {
   saveError: Error | null;
   conflict: ListConflict | null;
 }

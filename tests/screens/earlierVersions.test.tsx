@@ -48,8 +48,8 @@ it('restores a version to the file', async () => {
   ]);
 });
 
-it('restores a version beside a file that has become unreadable', async () => {
-  const app = await renderWithVersion();
+it('restores the last readable content beside a file that has become unreadable', async () => {
+  const app = await renderLists({ lists: [createList({ tasks: createTasks(['Buy paint']) })] });
   app.files.putFile('Kitchen.sheaf', '{');
   await app.pullToRefresh();
 

@@ -2,6 +2,7 @@ import { serializeListFile } from '@Domain/listFile';
 import { screen } from '@testing-library/react-native';
 import { createList, createTask, createTasks } from '../support/listFixtures';
 import { getRowSubtitle, queryButton, renderLists } from '../support/listsDriver';
+import { advanceTime } from '../support/renderApp';
 
 const doneTask = createTask({ done: true });
 const homeFiles = { 'Home/Kitchen.sheaf': createList() };
@@ -94,4 +95,15 @@ it('names a picked directory that holds no lists', async () => {
   await app.pressButtons('Use an existing folder');
 
   expect(queryButton('Storage location, Cloud Drive')).toBeOnTheScreen();
+});
+
+it('shows the new count after a task is completed in the list', async () => {
+  const app = await renderLists({ lists: [createList({ tasks: createTasks(['Sand', 'Paint']) })] });
+  await app.pressButtons('Kitchen');
+
+  await app.user.press(screen.getByRole('checkbox', { name: 'Sand' }));
+  await advanceTime(1000);
+  await app.pressButtons('Back');
+
+  expect(getRowSubtitle('Kitchen')).toBe('1 task');
 });

@@ -16,7 +16,7 @@ captureState('lists-long-names', 'Long names in deep folders');
 captureState('lists-unavailable-without-copies', 'Location unreachable at first launch');
 captureState('lists-unavailable', 'Sample data', async ({ app, page }) => {
   await app.pressButton('Kitchen');
-  await app.runAction('Location is unreachable');
+  await app.runAction('Cloud Drive is unreachable');
   await page.getByRole('checkbox').first().tap();
   await page.getByText('Not saved', { exact: true }).waitFor();
   await app.runAction('Leave the app and return');

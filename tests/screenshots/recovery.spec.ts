@@ -32,6 +32,15 @@ captureState('recovery-conflict-dismissed', 'Sample data', async ({ app, page })
   await page.getByRole('button', { name: 'Reload' }).tap({ trial: true });
   await page.getByRole('button', { name: 'Close sheet' }).tap({ position: { x: 20, y: 20 } });
 });
+captureState('recovery-conflict-locked', 'Sample data', async ({ app, page }) => {
+  await app.pressButton('Gift ideas');
+  await page.getByRole('checkbox', { name: 'Telescope' }).waitFor();
+  await app.runAction('File edited outside, noticed at the next save');
+  await page.getByRole('checkbox', { name: 'Telescope' }).tap();
+  await page.getByRole('button', { name: 'Merge both' }).waitFor();
+  await app.runAction('Authentication is canceled');
+  await app.runAction('Leave the app and return');
+});
 
 captureState('recovery-versions-empty', 'Sample data', ({ app }) => openVersions(app));
 captureState('recovery-versions', HISTORY_SCENARIO, ({ app }) => openVersions(app));

@@ -31,6 +31,7 @@ export const archive = {
   errors: {
     invalidZip: "This isn't a zip file, or it's damaged or protected by a password.",
     missingManifest: "This zip isn't a Sheaf export: it has no sheaf-export.json.",
+    invalidManifest: '“%{entryName}” in this zip is damaged, or is from a newer version of Sheaf.',
     multipleManifests: 'This zip holds more than one export. Restore them one at a time.',
     unsafePath: '“%{entryName}” in this zip points outside your lists folder.',
     undecodablePath:

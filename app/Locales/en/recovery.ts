@@ -24,10 +24,10 @@ export const recovery = {
   },
   versions: {
     title: 'Earlier versions',
-    hint: 'Sheaf keeps the last %{maxCount} versions of “%{name}” on this phone.',
+    hint: 'Sheaf keeps the last %{maxCount} versions of “%{name}”.',
     emptyTitle: 'No earlier versions',
     emptyDescription:
-      "Sheaf keeps a version before each day's first edit, and when the file changes elsewhere.",
+      "One is kept before each day's first edit, and when the file changes elsewhere.",
     loadFailed: "Can't load the versions",
     reasons: {
       beforeFirstEdit: "Before the day's first edit",

@@ -19,7 +19,11 @@ function findManifestEntry(entries: ZipEntry[]): ZipEntry {
 
 function readManifest(zipBytes: Uint8Array, entry: ZipEntry): Manifest {
   const getBytes = unpackZipEntries(zipBytes, [entry]);
-  return parseFields(ManifestSchema, parseVersionedJson(strFromU8(getBytes(entry))));
+  try {
+    return parseFields(ManifestSchema, parseVersionedJson(strFromU8(getBytes(entry))));
+  } catch (error) {
+    throw new ArchiveError('invalidManifest', entry.name, { cause: error });
+  }
 }
 
 function maskNonAscii(name: string): string {

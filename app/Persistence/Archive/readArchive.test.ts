@@ -112,6 +112,11 @@ it.each([
   ['an empty file', new Uint8Array(), 'invalidZip'],
   ['a list file', LIST_BYTES, 'invalidZip'],
   ['a truncated export', buildArchive().slice(0, 300), 'invalidZip'],
+  [
+    'a later format',
+    zipSync({ 'sheaf-export.json': strToU8('{"formatVersion": 2}') }),
+    'invalidManifest',
+  ],
   ['a zip of other files', zipSync({ 'photo.jpg': LIST_BYTES }), 'missingManifest'],
   [
     'two exports in one zip',

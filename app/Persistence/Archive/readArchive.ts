@@ -47,7 +47,7 @@ function parseArchivedFile(file: ArchivedFile): ArchivedList {
   }
 }
 
-/** Throws an `ArchiveError`, a `LimitError`, or a `ListFileError` for an invalid manifest. */
+/** Throws an `ArchiveError` or a `LimitError`. Limits are checked before any list is unpacked. */
 export function readArchive(zipBytes: Uint8Array): ArchiveContent {
   const entries = listArchiveEntries(zipBytes);
   const locationEntries = entries.filter(({ name }) => name.startsWith(LISTS_PREFIX));

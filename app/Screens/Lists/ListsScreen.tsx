@@ -12,8 +12,8 @@ import { ListsSheet, type ListsSheetRequest } from './Components/ListsSheet';
 import { ListTree } from './Components/ListTree';
 import { NoLists } from './Components/NoLists';
 
-function selectIsEmpty({ status, directoryPaths, entries }: LibraryState): boolean {
-  return status !== 'loading' && directoryPaths.length === 0 && entries.length === 0;
+function selectIsEmpty({ directoryPaths, entries }: LibraryState): boolean {
+  return directoryPaths.length === 0 && entries.length === 0;
 }
 
 export function ListsScreen({ navigation }: TabScreenProps<'Lists'>): ReactElement {

@@ -1,21 +1,26 @@
 import { ListTile } from '@Components/ListTile';
 import { ProgressRing } from '@Components/ProgressRing';
 import { TileCard } from '@Components/TileCard';
+import type { Theme } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
+import type { ListKey } from '@Domain/list';
 import type { ListEntry } from '@Domain/listEntry';
 import { resolveThemeId } from '@Domain/themeId';
+import { useListEntry } from '@Hooks/useListEntry';
 import { useOpenList } from '@Hooks/useOpenList';
-import { useSaveStatus } from '@Hooks/useSaveStatus';
+import { type SaveStatus, useSaveStatus } from '@Hooks/useSaveStatus';
 import { describeListEntry } from '@Locales/describeListEntry';
 import { getText } from '@Locales/getText';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { DuplicateActions } from './DuplicateActions';
 import type { OpenSheetProps } from './ListsSheet';
 import { OptionsButton } from './OptionsButton';
 
-function useSubtitle(entry: ListEntry): { subtitle: string; subtitleColor?: string } {
-  const { colors, hues } = useTheme();
-  const { saveError, conflict } = useSaveStatus(entry.key);
+function getSubtitle(
+  entry: ListEntry,
+  { saveError, conflict }: SaveStatus,
+  { colors, hues }: Theme,
+): { subtitle: string; subtitleColor?: string } {
   const description = describeListEntry(entry);
   if (conflict) {
     const subtitle = `${getText('lists.row.conflict')} · ${description}`;
@@ -44,18 +49,23 @@ function CompletionRing({ entry }: { entry: ListEntry }): ReactNode {
 }
 
 interface ListCardProps extends OpenSheetProps {
-  entry: ListEntry;
+  listKey: ListKey;
   depth: number;
 }
 
 export const ListCard = memo(function ListCard({
-  entry,
+  listKey,
   depth,
   onOpenSheet,
-}: ListCardProps): ReactElement {
+}: ListCardProps): ReactNode {
   const { openList } = useOpenList();
-  const subtitleProps = useSubtitle(entry);
-  const { key: listKey, name, originalKey } = entry;
+  const theme = useTheme();
+  const entry = useListEntry(listKey);
+  const saveStatus = useSaveStatus(listKey);
+  if (!entry) return null;
+
+  const subtitleProps = getSubtitle(entry, saveStatus, theme);
+  const { name, originalKey } = entry;
   const cardProps = { tile: <ListTile entry={entry} />, title: name, depth, ...subtitleProps };
 
   function openMenu(): void {

@@ -1,11 +1,11 @@
 import { Banner } from '@Components/Banner';
+import { ScreenList } from '@Components/ScreenList';
 import { SectionHeader } from '@Components/SectionHeader';
-import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
+import { CARD_GAP } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
 import type { TreeRow } from '@Domain/listTree';
-import { useBottomPadding } from '@Hooks/useBottomPadding';
 import { getText } from '@Locales/getText';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,15 +16,11 @@ import { DirectoryCard } from './DirectoryCard';
 import { EmptyDirectoryCard } from './EmptyDirectoryCard';
 import { ListCard } from './ListCard';
 import type { OpenSheetProps } from './ListsSheet';
-import { LoadingRows } from './LoadingRows';
 import { LocationChip } from './LocationChip';
 import { TodayCard } from './TodayCard';
 
-// With FlashList's default, a row inserted at the top would stay scrolled out of view.
-const SCROLL_ANCHORING = { disabled: true };
-
 function getRowKey(row: TreeRow): string {
-  return `${row.kind}:${row.kind === 'list' ? row.entry.key : row.path}`;
+  return `${row.kind}:${row.kind === 'list' ? row.listKey : row.path}`;
 }
 
 function getRowKind(row: TreeRow): string {
@@ -45,7 +41,6 @@ function TreeCard({ row, onOpenSheet }: OpenSheetProps & { row: TreeRow }): Reac
 export function ListTree({ onOpenSheet }: OpenSheetProps): ReactElement {
   const isUnavailable = useStore(useStores().library, (state) => state.status === 'unavailable');
   const rows = useTreeRows();
-  const paddingBottom = useBottomPadding();
   const { refreshLibrary, refreshControl } = useLibraryRefresh();
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<TreeRow>) => (
@@ -57,13 +52,12 @@ export function ListTree({ onOpenSheet }: OpenSheetProps): ReactElement {
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowKind}
       renderItem={renderRow}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={
         <View style={styles.header}>
           <TodayCard />
@@ -82,14 +76,12 @@ export function ListTree({ onOpenSheet }: OpenSheetProps): ReactElement {
           )}
         </View>
       }
-      ListEmptyComponent={LoadingRows}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: CARD_GAP, paddingVertical: 4 },
+  header: { gap: CARD_GAP, paddingBottom: 4 },
   banner: { marginTop: -4, marginBottom: 4 },
   row: { paddingBottom: CARD_GAP },
 });

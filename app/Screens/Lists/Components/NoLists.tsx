@@ -12,17 +12,19 @@ import { useStore } from 'zustand';
 import { useIsAppLocation } from '../hooks/useIsAppLocation';
 import { useLibraryRefresh } from '../hooks/useLibraryRefresh';
 import type { OpenSheetProps } from './ListsSheet';
+import { LoadingLists } from './LoadingLists';
 import { LocationChip } from './LocationChip';
 
-/** The screen's body when the location is empty, or unreachable with no local copies. */
+/** The screen's body when it has no rows: the location is loading, empty or unreachable. */
 export function NoLists({ onOpenSheet }: OpenSheetProps): ReactElement {
-  const isUnavailable = useStore(useStores().library, (state) => state.status === 'unavailable');
+  const status = useStore(useStores().library, (state) => state.status);
   const isAppLocation = useIsAppLocation();
   const { refreshLibrary, refreshControl } = useLibraryRefresh();
 
+  if (status === 'loading') return <LoadingLists />;
   return (
     <ScreenScrollView refreshControl={refreshControl}>
-      {isUnavailable ? (
+      {status === 'unavailable' ? (
         <EmptyState
           icon={CloudOff}
           hueId="amber"

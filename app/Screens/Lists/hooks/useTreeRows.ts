@@ -1,15 +1,19 @@
 import { useStores } from '@Contexts/StoresContext';
-import { buildTreeRows, type TreeRow } from '@Domain/listTree';
-import { useMemo } from 'react';
+import { buildTreeRows, isSameTree, type TreeRow } from '@Domain/listTree';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-/** Returns no rows while the library is loading, because its entries are incomplete until then. */
 export function useTreeRows(): TreeRow[] {
   const { library, listTree } = useStores();
-  const { status, directoryPaths, entries } = useStore(library);
+  const { directoryPaths, entries } = useStore(library);
   const collapsedPaths = useStore(listTree, (state) => state.collapsedPaths);
+
+  // Every task edit replaces `entries`, and must not sort all the lists again.
+  const [treeEntries, setTreeEntries] = useState(entries);
+  if (!isSameTree(treeEntries, entries)) setTreeEntries(entries);
+
   return useMemo(
-    () => (status === 'loading' ? [] : buildTreeRows(directoryPaths, entries, collapsedPaths)),
-    [status, directoryPaths, entries, collapsedPaths],
+    () => buildTreeRows(directoryPaths, treeEntries, collapsedPaths),
+    [directoryPaths, treeEntries, collapsedPaths],
   );
 }

@@ -1,4 +1,4 @@
-import { CARD_GAP, RADIUS } from '@Constants/layout';
+import { CARD_GAP, RADIUS, SCREEN_MARGIN } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { getText } from '@Locales/getText';
 import type { ReactElement } from 'react';
@@ -6,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 const TITLE_WIDTHS = ['45%', '60%', '35%', '52%'] as const;
 
-/** The outlines of list cards, each fainter than the one above. */
-export function LoadingRows(): ReactElement {
+/** Placeholder shapes for the Today card, the section title and the first rows. */
+export function LoadingLists(): ReactElement {
   const { colors } = useTheme();
   const fill = { backgroundColor: colors.surfaceRaised };
   return (
     <View accessible role="progressbar" aria-label={getText('common.loading')} style={styles.rows}>
+      <View style={[styles.todayCard, { backgroundColor: colors.accentTint }]} />
+      <View style={[styles.sectionTitle, fill]} />
       {TITLE_WIDTHS.map((width, index) => (
         <View
           key={width}
@@ -32,7 +34,15 @@ export function LoadingRows(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: CARD_GAP },
+  rows: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  todayCard: { height: 112, borderRadius: RADIUS.card },
+  sectionTitle: {
+    width: 52,
+    height: 16,
+    marginTop: 14,
+    marginBottom: 10,
+    borderRadius: RADIUS.pill,
+  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
