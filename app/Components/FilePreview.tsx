@@ -1,9 +1,9 @@
 import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
+import { useTheme } from '@Contexts/ThemeContext';
 import type { ListFile, Task } from '@Domain/list';
 import { sortOpenTasksFirst } from '@Domain/listMarkdown';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
 import { getText } from '@Locales/getText';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from './BackButton';
@@ -11,6 +11,7 @@ import { Chip } from './Chip';
 import { FileSummaryCard } from './FileSummaryCard';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenLayout } from './ScreenLayout';
+import { ScreenList } from './ScreenList';
 import { SectionHeader } from './SectionHeader';
 import { TaskPreviewCard } from './TaskPreviewCard';
 
@@ -27,7 +28,7 @@ interface FilePreviewProps {
 }
 
 function isList(item: PreviewItem): item is ListFile {
-  return 'formatVersion' in item;
+  return !('title' in item);
 }
 
 function listPreviewItems(lists: ListFile[]): PreviewItem[] {
@@ -55,17 +56,17 @@ export function FilePreview({
   notice,
   children,
 }: FilePreviewProps): ReactElement {
+  const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
   const items = useMemo(() => listPreviewItems(lists), [lists]);
   return (
     <ScreenLayout>
       <ScreenHeader title={title} leading={<BackButton />} />
-      <FlashList
+      <ScreenList
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.id}
         getItemType={(item) => (isList(item) ? 'list' : 'task')}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
             <FileSummaryCard fileName={fileName} lists={lists} />
@@ -73,14 +74,15 @@ export function FilePreview({
           </View>
         }
       />
-      <View style={[styles.actions, { paddingBottom }]}>{children}</View>
+      <View style={[styles.actions, { paddingBottom, borderColor: colors.border }]}>
+        {children}
+      </View>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
-  header: { gap: CARD_GAP, paddingTop: 4 },
+  header: { gap: CARD_GAP },
   listHeading: { marginTop: CARD_GAP },
-  actions: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: CARD_GAP },
+  actions: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, borderTopWidth: 1 },
 });

@@ -1,5 +1,6 @@
 import { useLocationSwitch } from '@Hooks/useLocationSwitch';
 import { getText } from '@Locales/getText';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { AppText } from './AppText';
@@ -26,14 +27,14 @@ export function LocationSheet({ onClose }: { onClose: () => void }): ReactElemen
   switch (step.name) {
     case 'choosing':
       return (
-        <Sheet title={getText('files.location.title')} onClose={onClose}>
+        <Sheet key={step.name} title={getText('files.location.title')} onClose={onClose}>
           {errorBanner}
           <LocationChoices isPending={isPending} onChoose={chooseLocation} onPick={pickLocation} />
         </Sheet>
       );
     case 'confirming':
       return (
-        <Sheet title={getText('files.location.moveTitle')} onClose={onClose}>
+        <Sheet key={step.name} title={getText('files.location.moveTitle')} onClose={onClose}>
           {errorBanner}
           <LocationMoveOffer
             target={step.target}
@@ -54,11 +55,12 @@ export function LocationSheet({ onClose }: { onClose: () => void }): ReactElemen
     case 'skipped':
       return (
         <Sheet
+          key={step.name}
           title={getText('files.location.skippedTitle', { count: step.skippedNames.length })}
           onClose={onClose}
         >
           <AppText isSecondary>{getText('files.location.skippedDescription')}</AppText>
-          <AppText weight="medium">{step.skippedNames.join('\n')}</AppText>
+          <Banner icon={CloudOff} title={step.skippedNames.join('\n')} />
           <Button label={getText('common.done')} onPress={() => onClose()} />
         </Sheet>
       );

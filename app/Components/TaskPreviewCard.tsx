@@ -3,7 +3,6 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { Task } from '@Domain/list';
 import { getText } from '@Locales/getText';
 import Check from 'lucide-react-native/icons/check';
-import Dot from 'lucide-react-native/icons/dot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -20,7 +19,7 @@ export function TaskPreviewCard({ task }: { task: Task }): ReactElement {
       {done ? (
         <Check size={20} color={colors.accent} />
       ) : (
-        <Dot size={20} strokeWidth={7} color={colors.accent} />
+        <View style={[styles.bullet, { backgroundColor: colors.accent }]} />
       )}
       <View style={styles.texts}>
         <AppText
@@ -53,6 +52,7 @@ const styles = StyleSheet.create({
     padding: 12,
     borderRadius: RADIUS.card,
   },
+  bullet: { width: 8, height: 8, margin: 6, borderRadius: RADIUS.pill },
   texts: { flex: 1, gap: 4 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 });

@@ -47,6 +47,10 @@ export const receivedFilesSection: MenuSection = {
       const content = storage.cloudFiles.getFileText(KITCHEN_PATH);
       fileExchange.receiveFile({ name: 'Kitchen.sheaf', content });
     },
+    'Receive the file that was shared last': ({ fileExchange }) => {
+      const sharedFile = fileExchange.sharedFiles.at(-1);
+      if (sharedFile) fileExchange.receiveFile(sharedFile);
+    },
     'Import Markdown': createReceiveAction(SAMPLE_MARKDOWN),
     'Import todo.txt': createReceiveAction(SAMPLE_TODO_TXT),
     'Import a TickTick backup': createReceiveAction(SAMPLE_TICKTICK),

@@ -35,6 +35,7 @@ it.each([
   ['- [x] Pack', true],
   ['1. [X] Pack', true],
   ['-[x]Pack', true],
+  ['[x] Pack', true],
 ])('reads the checkbox of "%s"', (text, done) => {
   expect(importMarkdown(text).tasks).toMatchObject([{ title: 'Pack', done }]);
 });

@@ -1,7 +1,7 @@
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import type { ListDraft, Omission, TaskDraft } from './importedList';
 import { removeInlineMarkup } from './markdownInline';
-import { normalizeOutline, TOP_LEVEL_MARKER } from './markdownOutline';
+import { isTopLevelLine, normalizeOutline } from './markdownOutline';
 import { addDescendant } from './taskNesting';
 
 const MIN_CHUNK_LENGTH = 4000;
@@ -17,7 +17,7 @@ function lexChunk(chunk: string): Token[] {
 }
 
 /**
- * Lexes in chunks that start at a top-level item. The lexer takes a substring of its whole input
+ * Lexes in chunks that start at a top-level line. The lexer takes a substring of its whole input
  * for each line, and Hermes copies substrings, so one call would take quadratic time.
  */
 function lexBlocks(lines: string[]): Token[] {
@@ -25,7 +25,7 @@ function lexBlocks(lines: string[]): Token[] {
   let chunk = '';
   let maxChunkLength = MIN_CHUNK_LENGTH;
   for (const line of lines) {
-    if (chunk.length > maxChunkLength && line.startsWith(TOP_LEVEL_MARKER)) {
+    if (chunk.length > maxChunkLength && isTopLevelLine(line)) {
       const tokens = lexChunk(chunk);
       // A code fence or an HTML comment can continue past the end of the chunk.
       const isOpen = ['code', 'html'].includes(tokens.at(-1)?.type ?? '');

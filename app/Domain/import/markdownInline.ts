@@ -3,6 +3,7 @@ import { Lexer, type MarkedToken, type Token } from 'marked';
 
 // The inline lexer takes quadratic time on unbalanced markup, so longer text is kept as written.
 const MAX_INLINE_LENGTH = 2000;
+const MARKUP_PATTERN = /[\\`*_~[<&]/;
 
 interface InlineText {
   text: string;
@@ -11,7 +12,8 @@ interface InlineText {
 }
 
 export function removeInlineMarkup(markdown: string): InlineText {
-  if (markdown.length > MAX_INLINE_LENGTH) return { text: markdown, urls: [] };
+  const isLiteral = markdown.length > MAX_INLINE_LENGTH || !MARKUP_PATTERN.test(markdown);
+  if (isLiteral) return { text: markdown, urls: [] };
   const urls: string[] = [];
 
   function getTokenText(token: MarkedToken): string {

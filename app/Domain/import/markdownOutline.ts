@@ -1,12 +1,12 @@
-const ITEM_PATTERN = /^(\s*)(?:[-*+•◦]|\d{1,9}[.)])(?:\s+|$|(?=\[[ xX]?\]))/;
+// The marker of an item: a bullet or a number, or nothing before a bare checkbox.
+const ITEM_PATTERN = /^\s*(?:(?:[-*+•◦]|\d{1,9}[.)])(?:\s+|$|(?=\[[ xX]?\]))|(?=\[[ xX]\]\s))/;
 // A following "(" or "[" would make it a link.
 const CHECKBOX_PATTERN = /^\[ ?([xX]?) ?\](?![([])\s*/;
 const THEMATIC_BREAK_PATTERN = /^\s*([-*])(?:\s*\1){2,}\s*$/;
 const BLOCK_MARKER_PATTERN = /^(\d+(?=[.)] )|(?=[-+#>=]))/;
 const TAB_WIDTH = 4;
 const MIN_NESTING_WIDTH = 2;
-
-export const TOP_LEVEL_MARKER = '- ';
+const TOP_LEVEL_MARKER = '- ';
 
 export function isListItem(line: string): boolean {
   return ITEM_PATTERN.test(line) && !THEMATIC_BREAK_PATTERN.test(line);
@@ -52,4 +52,9 @@ export function normalizeOutline(lines: string[]): string[] {
     topLevelWidth = indentWidth;
     return normalizeItem(line);
   });
+}
+
+/** True when a line from `normalizeOutline` belongs to no earlier list item. */
+export function isTopLevelLine(line: string): boolean {
+  return line.startsWith(TOP_LEVEL_MARKER) || line.startsWith('\n');
 }

@@ -28,6 +28,14 @@ describe.each([SAMPLE_MARKDOWN, SAMPLE_TODO_TXT, SAMPLE_TICKTICK])('$name', ({ n
   });
 });
 
+it('ignores trailing spaces in Markdown', () => {
+  const text = String(SAMPLE_MARKDOWN.content);
+
+  expect(parseImportFile('A.md', text.replaceAll('\n', '  \n'))).toEqual(
+    parseImportFile('A.md', text),
+  );
+});
+
 it('names the list after the file', () => {
   expect(parseImportFile('Week 2.1.md', '- Pack')[0].name).toBe('Week 2.1');
 });

@@ -40,6 +40,7 @@ export function parseImportFile(fileName: string, text: string): ImportedList[] 
   const extension = EXTENSION_PATTERN.exec(fileName)?.[1]?.toLowerCase() ?? '';
   const parseLines = PARSERS_BY_EXTENSION.get(extension);
   if (!parseLines) throw new ImportError('unsupportedType', { value: extension });
+  if (text.trim() === '') throw new ImportError('noTasks');
 
   const lines = text.replace(/^\uFEFF/, '').split(/\r\n?|\n/);
   const errorIndex = lines.findIndex(hasDecodingError);

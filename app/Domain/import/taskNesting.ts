@@ -8,5 +8,5 @@ export function addDescendant(task: TaskDraft, descendant: TaskDraft): void {
   const { title, done, notes, subtasks } = descendant;
   task.subtasks.push({ title, done });
   for (const subtask of subtasks) task.subtasks.push(subtask);
-  if (notes.length > 0) task.notes.push(`${title}: ${notes.join('\n')}`);
+  if (notes.length > 0) task.notes.push(`${title.trim()}: ${notes.join('\n')}`);
 }

@@ -23,6 +23,10 @@ it('creates one list for each name and directory', () => {
   ]);
 });
 
+it('treats names that differ in case or Unicode form as one list', () => {
+  expect(importRows({ 'List Name': 'Café' }, { 'List Name': 'CAFE\u0301' })).toHaveLength(1);
+});
+
 it.each([
   [{ Status: '0' }, { done: false }],
   [{ Status: '1' }, { done: true }],

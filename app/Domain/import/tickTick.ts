@@ -1,3 +1,4 @@
+import { foldName } from '../fileName';
 import type { ListDraft, Omission, TaskDraft } from './importedList';
 import { ImportError } from './importError';
 import { addDescendant } from './taskNesting';
@@ -70,7 +71,7 @@ export function parseTickTick(lines: string[], fallbackName: string): ListDraft[
   for (const tree of buildRowTrees(readRows(lines))) {
     const name = tree.root.getCell('List Name') || fallbackName;
     const directoryName = tree.root.getCell('Folder Name') || null;
-    const path = JSON.stringify([directoryName, name]);
+    const path = foldName(JSON.stringify([directoryName, name]));
     const list = listsByPath.get(path) ?? { name, directoryName, tasks: [], omissions: [] };
     listsByPath.set(path, list);
     addTree(list, tree);

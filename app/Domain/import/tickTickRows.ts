@@ -90,7 +90,8 @@ export function readRows(lines: string[]): TickTickRow[] {
     if (rowIndex === errors[0]?.row) throw new ImportError('invalidQuotes', { lineNumber });
     if (isBlank(cells) || cells.every((cell, index) => cell === headerCells[index])) continue;
 
-    const findCell = (column: TickTickColumn) => cells[indexesByColumn.get(column) ?? -1];
+    const findCell = (column: TickTickColumn): string | undefined =>
+      cells[indexesByColumn.get(column) ?? -1];
     // Spreadsheets add and drop empty cells at the end of a row; anything else shifts the columns.
     const isTooShort = REQUIRED_COLUMNS.some((column) => findCell(column) === undefined);
     if (isTooShort || !isBlank(cells.slice(headerCells.length))) {

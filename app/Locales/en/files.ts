@@ -2,11 +2,11 @@ export const files = {
   location: {
     title: 'Where your lists live',
     appName: 'On this phone',
-    appDescription: "Sheaf's own folder, which you can open in Files",
+    appDescription: "Sheaf's own folder, visible in Files",
     pickedDescription: 'The folder you picked',
     pick: 'Pick a folder',
     pickAnother: 'Pick another folder',
-    pickDescription: 'In a cloud drive, or one that a sync app keeps up to date',
+    pickDescription: 'From a cloud drive or a sync app',
     hint: 'Pick the same folder on another device to see the same lists there. Not every drive lets apps pick a folder.',
     failed: "Can't change the location",
     moveTitle: 'Bring your lists along?',
@@ -19,7 +19,7 @@ export const files = {
     movingTitle: 'Moving your lists',
     skippedTitle: { one: '1 list stayed behind', other: '%{count} lists stayed behind' },
     skippedDescription:
-      "A list that isn't downloaded or can't be copied is never moved. You'll find these in the previous location:",
+      "A list that isn't downloaded or can't be copied is never moved. Still in the previous location:",
   },
   listProgress: {
     one: '%{completedCount} of 1 list',

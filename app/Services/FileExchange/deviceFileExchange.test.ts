@@ -30,6 +30,10 @@ jest.mock('expo-linking', () => ({
 jest.mock('../../../modules/document-storage/src/androidModule', () => ({
   getAndroidModule: () => ({ getTaskId: mockGetTaskId, getDisplayName: async () => 'Trip.sheaf' }),
 }));
+jest.mock('../../../modules/document-storage/src/iosModule', () => ({
+  getIosModule: jest.requireActual('../../../tests/support/storage/iosModuleMock')
+    .createIosModuleMock,
+}));
 
 setUpDeviceDisk();
 
@@ -93,6 +97,12 @@ describe('opening a URL', () => {
     expect(await openDiskFile(getDiskPath('My trip.sheaf'))).toMatchObject({
       name: 'My trip.sheaf',
     });
+  });
+
+  it('reads the text', async () => {
+    const file = await openDiskFile(getDiskPath('My trip.sheaf'));
+
+    expect(await file.readText()).toBe('trip');
   });
 
   it('refuses a file over the byte limit', async () => {

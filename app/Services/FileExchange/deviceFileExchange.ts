@@ -7,6 +7,7 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { getAndroidModule } from '../../../modules/document-storage/src/androidModule';
+import { getIosModule } from '../../../modules/document-storage/src/iosModule';
 import { getUriPath, IOS_INBOX_DIRECTORY, joinUri } from '../Storage/deviceDirectories';
 import {
   assertByteLimit,
@@ -41,7 +42,9 @@ function openFile(uri: string, name: string, maxBytes: number): ExternalFile {
   assertByteLimit(file.size, maxBytes);
   return {
     name,
-    readText: () => file.text(),
+    // On iOS, File.text() is not coordinated, and rejects with no cause for another encoding.
+    readText: () =>
+      Platform.OS === 'ios' ? getIosModule().readText(getUriPath(uri)) : file.text(),
     readBytes: () => file.bytes(),
     deleteTemporaryCopy: async () => {
       if (isInboxCopy(uri)) await deleteAsync(uri, { idempotent: true });
