@@ -2,6 +2,7 @@ import { CLOUD_LOCATION } from '../../dev/fakeStorage';
 import { createList } from '../../tests/support/listFixtures';
 import { createRemindedTasks } from '../../tests/support/reminderFixtures';
 import { createReminderHarness, NOW, waitForReconcile } from '../../tests/support/reminderHarness';
+import { createActiveTimer } from '../../tests/support/timerFixtures';
 import { createCountdown, createHabit } from '../../tests/support/trackerFixtures';
 
 const countdowns = [createCountdown({ reminderTime: '09:00' })];
@@ -57,16 +58,38 @@ it('reconciles within a minute of a time zone change', async () => {
   expect(getScheduledTitles()).toEqual(['Lisbon']);
 });
 
-it('keeps a due reminder that the system has not delivered yet', async () => {
-  const app = await createReminderHarness({ countdowns });
-  const pendingIds = await app.notifier.getPendingIds();
-  jest.spyOn(app.notifier, 'getPendingIds').mockResolvedValue(pendingIds);
-  const cancel = jest.spyOn(app.notifier, 'cancel');
+describe('when the system delivers late', () => {
+  /** Keeps the current ids pending past their time, and returns the spy on `cancel`. */
+  async function delayDelivery({ notifier }) {
+    const pendingIds = await notifier.getPendingIds();
+    jest.spyOn(notifier, 'getPendingIds').mockResolvedValue(pendingIds);
+    return jest.spyOn(notifier, 'cancel');
+  }
 
-  jest.setSystemTime(new Date(2027, 1, 26, 9, 5));
-  await returnToForeground(app);
+  it('keeps a reminder that is already due', async () => {
+    const app = await createReminderHarness({ countdowns });
+    const cancel = await delayDelivery(app);
 
-  expect(cancel).not.toHaveBeenCalled();
+    jest.setSystemTime(new Date(2027, 1, 26, 9, 5));
+    await returnToForeground(app);
+
+    expect(cancel).not.toHaveBeenCalled();
+  });
+
+  it('keeps the notification of a Pomodoro that finished on screen', async () => {
+    const app = await createReminderHarness({});
+    app.timer.setState({
+      activeTimer: createActiveTimer({ mode: 'pomodoro', startedAt: NOW.toISOString() }),
+    });
+    await waitForReconcile();
+    const cancel = await delayDelivery(app);
+
+    jest.setSystemTime(new Date(2027, 0, 9, 10, 6));
+    app.timer.setState({ activeTimer: null });
+    await waitForReconcile();
+
+    expect(cancel).not.toHaveBeenCalled();
+  });
 });
 
 it.each([

@@ -30,16 +30,18 @@ function toReminder(entry: ScheduleEntry): Reminder {
   return { id: entry.id, fireAt: entry.fireAt, link: entry.link, ...describeReminder(entry) };
 }
 
-/** Returns the ids of reminders that are due and that the system may not have delivered yet. */
-function listDelayedIds(sources: ReminderSources, now: Date): string[] {
-  return buildReminderSchedule(sources, new Date(now.getTime() - MAX_DELIVERY_DELAY_MS))
-    .filter(({ fireAt }) => fireAt <= now.getTime())
-    .map(({ id }) => id);
-}
-
 export function createReminderReconciler(notifier: Notifier): ReminderReconciler {
   // Empty at launch, so everything is scheduled once: a force stop drops alarms but not their ids.
   let scheduledReminders = new Map<string, Reminder>();
+  // Outlives the timer, which clears itself at the instant that its notification is due.
+  let lastPomodoroEntry: ScheduleEntry | undefined;
+
+  /** Returns the ids of reminders that are due and that the system may not have delivered yet. */
+  function listDelayedIds(sources: ReminderSources, now: Date): string[] {
+    const entries = buildReminderSchedule(sources, new Date(now.getTime() - MAX_DELIVERY_DELAY_MS));
+    if (lastPomodoroEntry) entries.push(lastPomodoroEntry);
+    return entries.filter(({ fireAt }) => fireAt <= now.getTime()).map(({ id }) => id);
+  }
 
   return {
     clearCache: () => scheduledReminders.clear(),
@@ -50,6 +52,8 @@ export function createReminderReconciler(notifier: Notifier): ReminderReconciler
       const freeSlotCount = Math.max(MAX_SCHEDULED_REMINDERS - unloadedIds.length, 0);
       const schedule = buildReminderSchedule(sources, now).slice(0, freeSlotCount);
       const reminders = new Map(schedule.map((entry) => [entry.id, toReminder(entry)]));
+      lastPomodoroEntry =
+        schedule.find(({ subject }) => subject.kind === 'pomodoro') ?? lastPomodoroEntry;
 
       const staleIds = pendingIds.filter((id) => !reminders.has(id) && !unloadedIds.includes(id));
       const delayedIds = staleIds.length > 0 ? listDelayedIds(sources, now) : [];

@@ -116,8 +116,8 @@ export function createRemindersStore(dependencies: Dependencies): RemindersStore
 
   async function openNotificationSettings(): Promise<void> {
     // iOS has no notification switch for an app that has never asked, as after a restore.
-    await requestPermission();
-    if (store.getState().permission !== 'granted') await externalApps.openSystemSettings();
+    if ((await notifier.requestPermission()) === 'granted') await refreshStatus();
+    else await externalApps.openSystemSettings();
   }
 
   return {
