@@ -20,6 +20,7 @@ const STATES_BY_TAB: Record<string, State[]> = {
     ['countdowns-free-limit', FREE_LIMIT],
     ['countdowns-unreadable', UNREADABLE],
     ['countdowns-completed', SAMPLE, 'Complete current'],
+    ['countdowns-form', EMPTY, 'New countdown'],
     ['countdowns-form-error', EMPTY, 'New countdown', 'Save'],
     ['countdowns-actions', SAMPLE, /^Rent/],
     ['countdowns-history', SAMPLE, /^Rent/, 'History'],

@@ -5,7 +5,7 @@ export const habits = {
   limitReached: 'Free includes %{count} habits',
   editTitle: 'Edit habit',
   nameLabel: 'Name',
-  namePlaceholder: 'What will you do each day?',
+  namePlaceholder: 'Walk, read, stretch',
   targetLabel: 'Target',
   target: { one: 'Once a day', other: '%{count} times a day' },
   increaseTarget: 'Raise the target',

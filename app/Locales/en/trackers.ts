@@ -1,5 +1,5 @@
 export const trackers = {
   edit: 'Edit',
   colorLabel: 'Color',
-  fileUntouched: 'The file is left as it is, and is part of your export.',
+  fileUntouched: 'Sheaf has not changed it. Export your data in Settings to get a copy.',
 };

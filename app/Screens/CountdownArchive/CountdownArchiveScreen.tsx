@@ -4,16 +4,14 @@ import { CountdownActionsSheet } from '@Components/CountdownActionsSheet';
 import { EmptyState } from '@Components/EmptyState';
 import { ScreenHeader } from '@Components/ScreenHeader';
 import { ScreenLayout } from '@Components/ScreenLayout';
+import { ScreenList } from '@Components/ScreenList';
 import { ScreenScrollView } from '@Components/ScreenScrollView';
 import { TrackerFileGate } from '@Components/TrackerFileGate';
-import { SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
 import { sortCountdowns } from '@Domain/countdown';
-import { useBottomPadding } from '@Hooks/useBottomPadding';
 import { useToday } from '@Hooks/useToday';
 import { useTrackerLimit } from '@Hooks/useTrackerLimit';
 import { getText } from '@Locales/getText';
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ReactElement, useState } from 'react';
@@ -24,7 +22,6 @@ export function CountdownArchiveScreen(): ReactElement {
   const store = useStores().countdowns;
   const countdowns = useStore(store, (state) => state.countdowns);
   const today = useToday();
-  const paddingBottom = useBottomPadding();
   const checkTrackerLimit = useTrackerLimit();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const archivedCountdowns = sortCountdowns(countdowns, today).filter(({ archived }) => archived);
@@ -48,7 +45,7 @@ export function CountdownArchiveScreen(): ReactElement {
             />
           </ScreenScrollView>
         ) : (
-          <FlashList
+          <ScreenList
             data={archivedCountdowns}
             keyExtractor={(countdown) => countdown.id}
             renderItem={({ item }) => (
@@ -58,7 +55,6 @@ export function CountdownArchiveScreen(): ReactElement {
                 onUnarchive={unarchiveCountdown}
               />
             )}
-            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
           />
         )}
       </TrackerFileGate>

@@ -1,15 +1,13 @@
 import { AddTrackerButton } from '@Components/AddTrackerButton';
 import { HabitFormSheet } from '@Components/HabitFormSheet';
 import { ScreenLayout } from '@Components/ScreenLayout';
+import { ScreenList } from '@Components/ScreenList';
 import { TabHeader } from '@Components/TabHeader';
 import { TrackerEmptyState } from '@Components/TrackerEmptyState';
 import { TrackerFileGate } from '@Components/TrackerFileGate';
-import { SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
-import { useBottomPadding } from '@Hooks/useBottomPadding';
 import { useTrackerLimit } from '@Hooks/useTrackerLimit';
 import { getText } from '@Locales/getText';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { HabitCard } from './Components/HabitCard';
@@ -17,7 +15,6 @@ import { HabitsSummary } from './Components/HabitsSummary';
 
 export function HabitsScreen(): ReactElement {
   const habits = useStore(useStores().habits, (state) => state.habits);
-  const paddingBottom = useBottomPadding();
   const checkTrackerLimit = useTrackerLimit();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -32,7 +29,7 @@ export function HabitsScreen(): ReactElement {
         {habits.length === 0 ? (
           <TrackerEmptyState kind="habit" onAdd={openAddForm} />
         ) : (
-          <FlashList
+          <ScreenList
             data={habits}
             keyExtractor={(habit) => habit.id}
             renderItem={({ item }) => <HabitCard habit={item} />}
@@ -40,7 +37,6 @@ export function HabitsScreen(): ReactElement {
             ListFooterComponent={
               <AddTrackerButton kind="habit" activeCount={habits.length} onPress={openAddForm} />
             }
-            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
           />
         )}
       </TrackerFileGate>

@@ -51,4 +51,4 @@ export function ArchivedCountdownRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: CARD_GAP / 2 } });
+const styles = StyleSheet.create({ row: { paddingBottom: CARD_GAP } });

@@ -1,8 +1,8 @@
 import { AddTrackerButton } from '@Components/AddTrackerButton';
+import { ScreenList } from '@Components/ScreenList';
 import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
 import type { Countdown } from '@Domain/countdown';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CountdownCard } from './CountdownCard';
@@ -23,13 +23,11 @@ export function CountdownGrid({ countdowns, onSelect, onAdd }: CountdownGridProp
   const [nearestCountdown, ...otherCountdowns] = countdowns;
 
   return (
-    <FlashList
+    <ScreenList
       data={otherCountdowns}
       numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
       keyExtractor={(countdown) => countdown.id}
       renderItem={({ item }) => <CountdownCard countdown={item} onPress={onSelect} />}
-      // The default follows the first visible card, and would scroll when a completion reorders it.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         nearestCountdown && (
           <HeroCountdownCard

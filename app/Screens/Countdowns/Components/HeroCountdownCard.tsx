@@ -5,7 +5,7 @@ import { RollingNumber } from '@Components/RollingNumber';
 import { Touchable } from '@Components/Touchable';
 import { CARD_GAP, RADIUS } from '@Constants/layout';
 import { applyOpacity } from '@Constants/theme';
-import { useTheme } from '@Contexts/ThemeContext';
+import { ThemeOverride, useTheme } from '@Contexts/ThemeContext';
 import { type Countdown, getDaysLeft } from '@Domain/countdown';
 import { useToday } from '@Hooks/useToday';
 import { useTrackerColor } from '@Hooks/useTrackerColor';
@@ -36,8 +36,9 @@ export function HeroCountdownCard({ countdown, onPress }: HeroCountdownCardProps
       <Touchable
         aria-label={describeCountdown(countdown, today)}
         accessibilityHint={getText('countdowns.actionsHint')}
-        disabled={isHeld}
-        onPress={() => onPress(countdown.id)}
+        // `disabled` would dim the number while it rolls to the next occurrence.
+        aria-disabled={isHeld}
+        onPress={isHeld ? undefined : () => onPress(countdown.id)}
       >
         <View style={styles.titleRow}>
           <AppText variant="section" color={onPrimary} numberOfLines={3} style={styles.shrinking}>
@@ -51,11 +52,13 @@ export function HeroCountdownCard({ countdown, onPress }: HeroCountdownCardProps
         </AppText>
       </Touchable>
       <View style={styles.actions}>
-        <CompleteButton
-          countdownId={countdown.id}
-          variant="inverse"
-          style={styles.completeButton}
-        />
+        <ThemeOverride themeId={hueId}>
+          <CompleteButton
+            countdownId={countdown.id}
+            variant="inverse"
+            style={styles.completeButton}
+          />
+        </ThemeOverride>
         <Touchable
           aria-label={getText('countdowns.history')}
           onPress={() => setIsHistoryOpen(true)}

@@ -1,16 +1,11 @@
-import { AppText } from '@Components/AppText';
+import { HabitDayCell } from '@Components/HabitDayCell';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS } from '@Constants/layout';
 import { getDayOfMonth } from '@Domain/calendarMonth';
 import type { Habit, HabitDay } from '@Domain/habit';
-import { useCheckinColors } from '@Hooks/useCheckinColors';
-import { useTrackerColor } from '@Hooks/useTrackerColor';
 import { formatDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-const MAX_FONT_SCALE = 1.4;
+import { StyleSheet } from 'react-native';
 
 interface CalendarDayProps {
   habit: Habit;
@@ -29,9 +24,6 @@ export function CalendarDay({
   onPress,
 }: CalendarDayProps): ReactElement {
   const { targetPerDay } = habit;
-  const { foreground } = useTrackerColor(habit);
-  const getDayColors = useCheckinColors(habit);
-  const { fillColor, textColor } = getDayColors(day.count);
   const isCheckbox = targetPerDay === 1;
 
   return (
@@ -44,32 +36,19 @@ export function CalendarDay({
       onPress={onPress}
       style={styles.hitArea}
     >
-      <View
-        style={[
-          styles.cell,
-          { backgroundColor: fillColor, borderColor: isOutlined ? foreground : 'transparent' },
-        ]}
-      >
-        <AppText
-          variant="label"
-          weight={day.isMet ? 'bold' : 'medium'}
-          color={textColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {getDayOfMonth(day.date)}
-        </AppText>
-      </View>
+      <HabitDayCell
+        habit={habit}
+        day={day}
+        text={String(getDayOfMonth(day.date))}
+        textVariant="label"
+        isOutlined={isOutlined}
+        style={styles.cell}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   hitArea: { height: 47, padding: 2.5 },
-  cell: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADIUS.tile,
-  },
+  cell: { flex: 1 },
 });

@@ -41,7 +41,7 @@ export function CheckinIndicator({
         {targetPerDay === 1 ? (
           <Plus size={20} color={colors.textSecondary} />
         ) : (
-          <AppText variant="micro" weight="semiBold" isTabular>
+          <AppText variant="micro" weight="semiBold" isTabular maxFontSizeMultiplier={1}>
             {checkinCount}/{targetPerDay}
           </AppText>
         )}

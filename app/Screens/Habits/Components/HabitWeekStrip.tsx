@@ -1,10 +1,8 @@
-import { AppText } from '@Components/AppText';
+import { HabitDayCell } from '@Components/HabitDayCell';
 import { useTheme } from '@Contexts/ThemeContext';
 import { addCalendarDays } from '@Domain/calendarDate';
 import { type Habit, listHabitDays } from '@Domain/habit';
-import { useCheckinColors } from '@Hooks/useCheckinColors';
 import { useToday } from '@Hooks/useToday';
-import { useTrackerColor } from '@Hooks/useTrackerColor';
 import { formatDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { daysInWeek } from 'date-fns/constants';
@@ -14,8 +12,6 @@ import { StyleSheet, View } from 'react-native';
 /** The seven days that end today. */
 export function HabitWeekStrip({ habit }: { habit: Habit }): ReactElement {
   const { colors } = useTheme();
-  const { foreground } = useTrackerColor(habit);
-  const getDayColors = useCheckinColors(habit);
   const today = useToday();
   const days = listHabitDays(habit, addCalendarDays(today, 1 - daysInWeek), today);
   const metCount = days.filter((day) => day.isMet).length;
@@ -27,30 +23,23 @@ export function HabitWeekStrip({ habit }: { habit: Habit }): ReactElement {
       aria-label={getText('habits.weekProgress', { metCount })}
       style={styles.strip}
     >
-      {days.map(({ date, count, isMet }) => {
-        const { fillColor, textColor } = getDayColors(count);
-        const pastBorderColor = isMet ? 'transparent' : colors.border;
-        const borderColor = date === today ? foreground : pastBorderColor;
-        return (
-          <View key={date} style={[styles.day, { backgroundColor: fillColor, borderColor }]}>
-            <AppText variant="micro" weight={isMet ? 'bold' : 'medium'} color={textColor}>
-              {formatDate(date, 'weekdayInitial')}
-            </AppText>
-          </View>
-        );
-      })}
+      {days.map((day) => (
+        <HabitDayCell
+          key={day.date}
+          habit={habit}
+          day={day}
+          text={formatDate(day.date, 'weekdayInitial')}
+          textVariant="micro"
+          isOutlined={day.date === today}
+          unmetBorderColor={colors.border}
+          style={styles.day}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 6 },
-  day: {
-    flex: 1,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: 10,
-  },
+  day: { flex: 1, height: 28 },
 });

@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingTop: 4,
     paddingBottom: 16,
   },
   texts: { flex: 1 },
