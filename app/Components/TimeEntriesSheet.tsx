@@ -15,7 +15,7 @@ import { useToday } from '@Hooks/useToday';
 import { formatInstant } from '@Locales/formatDate';
 import { formatDuration } from '@Locales/formatDuration';
 import { getText } from '@Locales/getText';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Clock from 'lucide-react-native/icons/clock';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -79,9 +79,9 @@ function TimeEntryCard({
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       {entry.mode === 'pomodoro' ? (
-        <IconTile icon={Hourglass} hueId="rose" size={40} />
+        <IconTile icon={Timer} hueId="rose" size={40} />
       ) : (
-        <IconTile icon={Timer} size={40} />
+        <IconTile icon={Clock} size={40} />
       )}
       <View accessible style={styles.texts}>
         <AppText variant="cardTitle">{duration}</AppText>

@@ -32,7 +32,7 @@ it('leads back to Lists when the file was deleted since the last scan', async ()
   await pressButton('Kitchen');
   await pressButton('Back to Lists');
 
-  expect(screen.getByRole('heading', { name: 'Lists' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
 });
 
 it('enforces a lock that another device set since the last scan', async () => {

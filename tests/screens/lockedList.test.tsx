@@ -73,6 +73,25 @@ it('also locks an unlocked file with the same id', async () => {
   expect(hasEverRenderedSecret()).toBe(false);
 });
 
+it('locks an unlocked file with the same id when it is the last list at launch', async () => {
+  const { pressButton, relaunchApp, fakes } = await renderLockedList('authenticated', {
+    files: { 'Copy.sheaf': { ...lockedList, locked: false } },
+  });
+  await pressButton('Copy');
+  await advanceTime(5000);
+
+  await relaunchApp(() => {
+    jest.mocked(AppText).mockClear();
+    fakes.authenticator.setOutcome('canceled');
+    // The scan that would find the locked file never finishes.
+    fakes.storage.appFiles.listDirectory = () => new Promise(() => {});
+  });
+  await advanceTime(100);
+
+  expect(fakes.authenticator.getPromptCount()).toBe(2);
+  expect(hasEverRenderedSecret()).toBe(false);
+});
+
 it('stays locked and asks for a passcode when the device has none', async () => {
   const { pressButton } = await renderLockedList('noPasscode');
 

@@ -21,10 +21,10 @@ export const lock = {
   },
   gate: {
     lockedTitle: 'This list is locked',
-    lockedDescription: 'Use your face, fingerprint or passcode to open it.',
+    lockedDescription: 'Use your face, fingerprint or passcode.',
     unreadableTitle: "Can't read this list",
     earlierVersions: 'Earlier versions',
-    missingTitle: 'This list is no longer here',
+    missingTitle: 'This list is gone',
     missingDescription: 'Its file was moved or deleted.',
     backToLists: 'Back to Lists',
   },

@@ -25,15 +25,15 @@ export const pro = {
   notices: {
     pending: {
       title: 'Purchase pending',
-      description: 'Pro unlocks as soon as the payment is approved.',
+      description: 'Pro unlocks once the payment is approved.',
     },
     timeout: {
       title: 'The store is taking too long',
-      description: 'If you have paid, Pro unlocks when the store answers.',
+      description: 'If you have paid, Pro will still unlock.',
     },
     unreachable: {
       title: "Can't reach the store",
-      description: "Check that you're online and signed in to the store.",
+      description: "Check that you're online and signed in.",
     },
     failed: {
       title: "The purchase didn't go through",

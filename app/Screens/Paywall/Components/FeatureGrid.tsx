@@ -29,13 +29,15 @@ const FEATURE_TILES: Record<ProFeature, { icon: LucideIcon; hueId: ThemeId }> = 
 };
 
 /** Window widths, divided by the font scale, below which the longest label no longer fits. */
-const MIN_WIDTH = { largeTile: 360, twoColumns: 320 };
+const MIN_WIDTH = { regularCard: 360, twoColumns: 320 };
+const REGULAR_CARD = { tileSize: 44, minHeight: 76 };
+const COMPACT_CARD = { tileSize: 32, minHeight: 58 };
 
 export function FeatureGrid({ requestedFeature }: { requestedFeature?: ProFeature }): ReactElement {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
-  const tileSize = scaledWidth < MIN_WIDTH.largeTile ? 32 : 44;
+  const { tileSize, minHeight } = scaledWidth < MIN_WIDTH.regularCard ? COMPACT_CARD : REGULAR_CARD;
   const flexBasis = scaledWidth < MIN_WIDTH.twoColumns ? '100%' : '40%';
 
   return (
@@ -49,7 +51,10 @@ export function FeatureGrid({ requestedFeature }: { requestedFeature?: ProFeatur
             accessible
             role="listitem"
             aria-selected={isRequested}
-            style={[styles.card, { flexBasis, borderColor, backgroundColor: colors.surface }]}
+            style={[
+              styles.card,
+              { flexBasis, minHeight, borderColor, backgroundColor: colors.surface },
+            ]}
           >
             <IconTile {...FEATURE_TILES[feature]} size={tileSize} />
             <AppText variant="label" style={styles.label}>
@@ -63,13 +68,7 @@ export function FeatureGrid({ requestedFeature }: { requestedFeature?: ProFeatur
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'stretch',
-    gap: CARD_GAP,
-  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   card: {
     flexGrow: 1,
     flexDirection: 'row',

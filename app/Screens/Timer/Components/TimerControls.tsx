@@ -14,23 +14,28 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useStopTimer } from '../hooks/useStopTimer';
 import type { TimerPhase } from '../hooks/useTargetTimer';
 import { OtherTimerCard } from './OtherTimerCard';
 
 interface TimerControlsProps {
   phase: TimerPhase;
   onStart: () => void;
+  onStop: () => void;
 }
 
-export function TimerControls({ phase, onStart }: TimerControlsProps): ReactElement {
+export function TimerControls({ phase, onStart, onStop }: TimerControlsProps): ReactElement {
   const navigation = useNavigation();
   switch (phase.name) {
     case 'blocked':
       return <OtherTimerCard otherTimer={phase.activeTimer} onReplace={onStart} />;
     case 'active':
-      return <ActiveControls isRunning={phase.activeTimer.state === 'running'} />;
+      return (
+        <ActiveControls
+          isRunning={phase.activeTimer.state === 'running'}
+          disabled={phase.isStopping}
+          onStop={onStop}
+        />
+      );
     case 'ready':
       return (
         <View style={styles.controls}>
@@ -58,10 +63,14 @@ export function TimerControls({ phase, onStart }: TimerControlsProps): ReactElem
   }
 }
 
-function ActiveControls({ isRunning }: { isRunning: boolean }): ReactElement {
+interface ActiveControlsProps {
+  isRunning: boolean;
+  disabled: boolean;
+  onStop: () => void;
+}
+
+function ActiveControls({ isRunning, disabled, onStop }: ActiveControlsProps): ReactElement {
   const { timer } = useStores();
-  const isSaving = useStore(timer, (state) => state.stopStatus === 'saving');
-  const stopTimer = useStopTimer();
   const toggleProps = isRunning
     ? { icon: Pause, label: getText('timer.pause'), onPress: timer.pauseTimer }
     : { icon: Play, label: getText('timer.resume'), onPress: timer.resumeTimer };
@@ -71,10 +80,10 @@ function ActiveControls({ isRunning }: { isRunning: boolean }): ReactElement {
         icon={Square}
         label={getText('timer.stop')}
         isIconFilled
-        disabled={isSaving}
-        onPress={stopTimer}
+        disabled={disabled}
+        onPress={onStop}
       />
-      <RoundButton {...toggleProps} isPrimary isIconFilled disabled={isSaving} />
+      <RoundButton {...toggleProps} isPrimary isIconFilled disabled={disabled} />
     </View>
   );
 }
@@ -114,7 +123,7 @@ function RoundButton({
       <View style={[styles.circle, circleStyle]}>
         <Icon size={28} color={iconColor} fill={isIconFilled ? iconColor : 'none'} />
       </View>
-      <AppText weight="medium" isCentered>
+      <AppText weight="medium" isCentered maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </Touchable>
@@ -122,8 +131,8 @@ function RoundButton({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
-  button: { minWidth: 108, flexShrink: 1, alignItems: 'center', gap: 6 },
+  controls: { flexDirection: 'row', justifyContent: 'center' },
+  button: { width: 120, alignItems: 'center', gap: 6 },
   circle: {
     width: 76,
     height: 76,

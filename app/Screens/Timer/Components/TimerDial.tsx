@@ -16,6 +16,7 @@ import { useElapsedSeconds } from '@Hooks/useElapsedSeconds';
 import { formatTime } from '@Locales/formatDate';
 import { formatDuration, formatTimerDigits } from '@Locales/formatDuration';
 import { getText } from '@Locales/getText';
+import Color from 'color';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
@@ -26,6 +27,7 @@ const DIAL_SIZE = 300;
 /** The window at which the dial has its full size. */
 const FULL_SIZE_WINDOW = { width: 380, height: 800 };
 const HOUR_DIGITS_SCALE = 0.72;
+const RING_ACCENT_RATIO = 0.35;
 /** Text inside the ring cannot wrap or scroll. */
 const MAX_FONT_SCALE = 1.15;
 const CHECK_ANIMATION = ZoomIn.duration(DURATION_MS.long);
@@ -119,6 +121,8 @@ interface DialProps {
 function Dial({ progress, isPaused, children }: DialProps): ReactElement {
   const { colors } = useTheme();
   const scale = useDialScale();
+  // In dark mode, `primary` alone has too little contrast with the track in most themes.
+  const ringColor = Color(colors.primary).mix(Color(colors.accent), RING_ACCENT_RATIO).hex();
   return (
     <View style={styles.dial}>
       {!isPaused && <RadialGlow size={1.8 * DIAL_SIZE * scale} />}
@@ -126,7 +130,7 @@ function Dial({ progress, isPaused, children }: DialProps): ReactElement {
         progress={progress}
         size={DIAL_SIZE * scale}
         strokeWidth={14 * scale}
-        color={isPaused ? colors.textSecondary : colors.primary}
+        color={isPaused ? colors.textSecondary : ringColor}
       >
         {children}
       </ProgressRing>

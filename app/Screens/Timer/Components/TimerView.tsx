@@ -24,7 +24,7 @@ interface TimerViewProps {
 
 export function TimerView({ target, task }: TimerViewProps): ReactElement {
   const { isPro } = useProGate();
-  const { phase, mode, selectMode, startTimer } = useTargetTimer(target);
+  const { phase, mode, selectMode, startTimer, stopTimer } = useTargetTimer(target);
   const ownTimer = phase.name === 'active' ? phase.activeTimer : null;
   const totalSeconds = getTaskSeconds(task);
   const segments = TIMER_MODES.map((value) => ({
@@ -45,7 +45,7 @@ export function TimerView({ target, task }: TimerViewProps): ReactElement {
       />
       <TimerHeading target={target} task={task} />
       {phase.name === 'finished' ? <FinishedDial /> : <TimerDial mode={mode} timer={ownTimer} />}
-      <TimerControls phase={phase} onStart={startTimer} />
+      <TimerControls phase={phase} onStart={startTimer} onStop={stopTimer} />
       <AppText variant="caption" isSecondary isCentered>
         {totalSeconds > 0
           ? getText('timer.total', { duration: formatDuration(totalSeconds) })

@@ -7,12 +7,13 @@ import { useProGate } from '@Hooks/useProGate';
 import type { TimerTarget } from '@Stores/timerStore';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useStopTimer } from './useStopTimer';
 
 /** `blocked` means that the active timer belongs to another task or subtask. */
 export type TimerPhase =
   | { name: 'ready' }
   | { name: 'finished' }
-  | { name: 'active'; activeTimer: ActiveTimer }
+  | { name: 'active'; activeTimer: ActiveTimer; isStopping: boolean }
   | { name: 'blocked'; activeTimer: ActiveTimer };
 
 interface TargetTimer {
@@ -21,11 +22,12 @@ interface TargetTimer {
   selectMode: (mode: TimerMode) => void;
   /** Stops and records any other timer first. */
   startTimer: () => void;
+  stopTimer: () => void;
 }
 
-function useTimerPhase(target: TimerTarget): TimerPhase {
+function useTimerPhase(target: TimerTarget, stoppedTimer: ActiveTimer | null): TimerPhase {
   const { timer, library } = useStores();
-  const { activeTimer, finishedTimer } = useStore(timer);
+  const { activeTimer, stopStatus, finishedTimer } = useStore(timer);
   const currentTimer = activeTimer ?? finishedTimer;
   const isOnTarget = useStore(
     library,
@@ -34,15 +36,20 @@ function useTimerPhase(target: TimerTarget): TimerPhase {
       currentTimer.subtaskId === target.subtaskId &&
       findTimedEntry(state.entries, currentTimer)?.key === target.listKey,
   );
-  if (activeTimer) return { name: isOnTarget ? 'active' : 'blocked', activeTimer };
-  return { name: isOnTarget ? 'finished' : 'ready' };
+  if (stoppedTimer) return { name: 'active', activeTimer: stoppedTimer, isStopping: true };
+  if (!activeTimer) return { name: isOnTarget ? 'finished' : 'ready' };
+  if (!isOnTarget) return { name: 'blocked', activeTimer };
+  return { name: 'active', activeTimer, isStopping: stopStatus !== null };
 }
 
 export function useTargetTimer(target: TimerTarget): TargetTimer {
   const { timer, reminders } = useStores();
   const { haptics } = useServices();
   const { isPro, requirePro } = useProGate();
-  const phase = useTimerPhase(target);
+  const stopAndClose = useStopTimer();
+  // Keeps the final time on the dial while the screen closes.
+  const [stoppedTimer, setStoppedTimer] = useState<ActiveTimer | null>(null);
+  const phase = useTimerPhase(target, stoppedTimer);
   const [selectedMode, setSelectedMode] = useState<TimerMode>(isPro ? 'pomodoro' : 'stopwatch');
 
   function selectMode(mode: TimerMode): void {
@@ -63,6 +70,11 @@ export function useTargetTimer(target: TimerTarget): TargetTimer {
     else void replaceTimer();
   }
 
+  function stopTimer(): void {
+    stopAndClose();
+    setStoppedTimer(timer.getState().activeTimer);
+  }
+
   const mode = phase.name === 'active' ? phase.activeTimer.mode : selectedMode;
-  return { phase, mode, selectMode, startTimer };
+  return { phase, mode, selectMode, startTimer, stopTimer };
 }
