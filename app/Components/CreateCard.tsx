@@ -9,7 +9,9 @@ import { CornerCircles } from './CornerCircles';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-const MIN_TITLE_WIDTH = 120;
+const CARD_PADDING = 16;
+/** The width of the longest title at the default text size. */
+const TITLE_WIDTH = 104;
 
 interface CreateCardProps {
   icon: LucideIcon;
@@ -28,7 +30,7 @@ export function CreateCard({
   onPress,
 }: CreateCardProps): ReactElement {
   const { colors, hues } = useTheme();
-  const minWidth = MIN_TITLE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = TITLE_WIDTH * Math.min(useWindowDimensions().fontScale, 2) + 2 * CARD_PADDING;
   return (
     <Touchable
       aria-label={title}
@@ -52,7 +54,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexBasis: '40%',
-    padding: 16,
+    padding: CARD_PADDING,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },

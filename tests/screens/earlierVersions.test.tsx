@@ -27,7 +27,7 @@ it('lists a version with its reason and task count', async () => {
 
   await app.pressButtons(...OPEN_VERSIONS);
 
-  expect(getRowSubtitle(VERSION_NAME)).toBe('Not chosen in a conflict · 1 task');
+  expect(getRowSubtitle(VERSION_NAME)).toBe('1 task · Not chosen in a conflict');
 });
 
 it('previews the tasks of a version', async () => {

@@ -12,6 +12,11 @@ captureState('lists-empty', 'Fresh install');
 captureState('lists-loading', 'Lists that never finish loading');
 captureState('lists-tree', 'Sample data');
 captureState('lists-file-problems', PROBLEM_SCENARIO);
+captureState('lists-duplicate-copy', PROBLEM_SCENARIO, ({ page }) =>
+  page
+    .getByRole('button', { name: 'Keep both' })
+    .evaluate((button) => button.scrollIntoView({ block: 'center' })),
+);
 captureState('lists-long-names', 'Long names in deep folders');
 captureState('lists-unavailable-without-copies', 'Location unreachable at first launch');
 captureState('lists-unavailable', 'Sample data', async ({ app, page }) => {

@@ -15,11 +15,11 @@ export const recovery = {
     review: 'Review',
   },
   changes: {
-    addedCount: '%{count} added',
-    doneCount: '%{count} done',
-    renamedCount: '%{count} renamed',
-    deletedCount: '%{count} deleted',
-    otherCount: '%{count} edited',
+    addedCount: '%{count}\u00A0added',
+    doneCount: '%{count}\u00A0done',
+    renamedCount: '%{count}\u00A0renamed',
+    deletedCount: '%{count}\u00A0deleted',
+    otherCount: '%{count}\u00A0edited',
     none: 'No changes',
   },
   versions: {

@@ -37,7 +37,7 @@ export function VersionCard({ version, onPress }: VersionCardProps): ReactElemen
     <TileCard
       tile={<IconTile {...REASON_TILES[reason]} />}
       title={formatInstant(new Date(savedAt), today)}
-      subtitle={`${reasonText} · ${getText('common.taskCount', { count: taskCount })}`}
+      subtitle={`${getText('common.taskCount', { count: taskCount })} · ${reasonText}`}
       indicator={<ChevronRight size={18} color={colors.textSecondary} />}
       onPress={onPress}
     />

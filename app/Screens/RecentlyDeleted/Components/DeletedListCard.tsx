@@ -1,4 +1,4 @@
-import { Chip } from '@Components/Chip';
+import { AppText } from '@Components/AppText';
 import { IconTile } from '@Components/IconTile';
 import { TileCard } from '@Components/TileCard';
 import { Touchable } from '@Components/Touchable';
@@ -13,6 +13,7 @@ import { getText } from '@Locales/getText';
 import { runAuthorized } from '@Stores/runAuthorized';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -33,7 +34,7 @@ interface DeletedListCardProps {
 
 export function DeletedListCard({ deletedList, onRestored }: DeletedListCardProps): ReactElement {
   const { library, lock, messages } = useStores();
-  const { id: themeId, colors, hues } = useTheme();
+  const { colors } = useTheme();
   const today = useToday();
   const { runAction, isPending, errorText } = useAsyncAction();
   const { id, name, listId, isLocked } = deletedList;
@@ -59,7 +60,10 @@ export function DeletedListCard({ deletedList, onRestored }: DeletedListCardProp
           onPress={() => runAction(restoreList)}
           style={styles.restoreButton}
         >
-          <Chip label={getText('recovery.deleted.restore')} hue={hues[themeId]} size="large" />
+          <RotateCcw size={20} color={colors.accent} />
+          <AppText variant="micro" color={colors.accent}>
+            {getText('recovery.deleted.restore')}
+          </AppText>
         </Touchable>
       }
     />
@@ -67,5 +71,11 @@ export function DeletedListCard({ deletedList, onRestored }: DeletedListCardProp
 }
 
 const styles = StyleSheet.create({
-  restoreButton: { minHeight: MIN_HIT_SIZE, justifyContent: 'center', paddingHorizontal: 10 },
+  restoreButton: {
+    minHeight: MIN_HIT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 14,
+  },
 });
