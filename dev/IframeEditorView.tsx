@@ -50,7 +50,11 @@ function EditorIframe(props: EditorPageProps): ReactElement {
     const frameWindow = frameRef.current?.contentWindow as typeof window;
     const webView: Partial<WebView> = {
       postMessage: (data) => frameWindow.postMessage(data, '*'),
-      injectJavaScript: (script) => void frameWindow.eval(script),
+      // The page's Content-Security-Policy forbids eval, but allows an inline script.
+      injectJavaScript: (text) => {
+        const { document } = frameWindow;
+        document.head.append(Object.assign(document.createElement('script'), { text }));
+      },
       requestFocus: () => frameWindow.focus(),
     };
     return webView as WebView;

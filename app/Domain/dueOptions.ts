@@ -9,6 +9,7 @@ import {
   toTimeOfDay,
 } from './calendarDate';
 import { hasDueTime } from './dueAt';
+import type { Task } from './list';
 
 export interface DueShortcut {
   name: 'today' | 'tomorrow' | 'nextWeek';
@@ -38,4 +39,16 @@ export function listReminderOffsets(dueAt: string, currentOffset: number | null)
   const intradayOffsets = hasDueTime(dueAt) ? INTRADAY_REMINDER_OFFSETS : [];
   const offsets = new Set([0, ...intradayOffsets, ...DAY_REMINDER_OFFSETS, currentOffset ?? 0]);
   return [...offsets].sort((first, second) => first - second);
+}
+
+/** Gives `task` the due date, reminder and repeat that `previousTask` had before they were cleared. */
+export function restoreSchedule(task: Task, previousTask: Task): Task {
+  const { dueAt, reminderMinutesBefore, repeat, recurrenceStartDate } = previousTask;
+  return {
+    ...task,
+    dueAt,
+    reminderMinutesBefore,
+    ...(repeat && { repeat }),
+    ...(recurrenceStartDate && { recurrenceStartDate }),
+  };
 }

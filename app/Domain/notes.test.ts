@@ -20,6 +20,7 @@ describe('sanitizeNotesHtml', () => {
     ['an image', '<p>a<img src="https://example.com/a.png"></p>', '<p>a</p>'],
     ['a frame', '<iframe src="https://example.com"></iframe>', ''],
     ['an image input', '<input type="image" src="https://example.com/a.png">', '<input>'],
+    ['thousands of attributes', `<p ${'b '.repeat(90_000)}>a</p>`, '<p>a</p>'],
     ['an event handler', '<p onclick="alert(1)">a</p>', '<p>a</p>'],
     ['an inline style', '<p style="background: url(https://example.com)">a</p>', '<p>a</p>'],
   ])('removes %s', (_name, html, expectedHtml) => {

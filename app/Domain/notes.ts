@@ -30,6 +30,13 @@ const BLOCK_TAG_PATTERN = new RegExp(
 );
 const TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
 
+/** The sanitizer rescans a tag for each whitespace character in it, which is quadratic. */
+const MAX_TAG_WORD_COUNT = 100;
+
+function isOversizedTag(tagHtml: string): boolean {
+  return tagHtml.split(/\s/, MAX_TAG_WORD_COUNT + 1).length > MAX_TAG_WORD_COUNT;
+}
+
 function isRejectedAttribute(name: string, value: string): boolean {
   if (name === 'href') return !isAllowedLinkUrl(friendlyAttrValue(value));
   return name === 'type' && value !== 'checkbox';
@@ -38,6 +45,8 @@ function isRejectedAttribute(name: string, value: string): boolean {
 const sanitizer = new FilterXSS({
   allowList: EDITOR_TAGS,
   css: false,
+  onTag: (tag, tagHtml, { isWhite, isClosing }) =>
+    isWhite && !isClosing && isOversizedTag(tagHtml) ? `<${tag}>` : undefined,
   onTagAttr: (_tag, name, value) => (isRejectedAttribute(name, value) ? '' : undefined),
   safeAttrValue: (_tag, _name, value) => escapeAttrValue(friendlyAttrValue(value)),
   onIgnoreTag: (tag, _html, { isClosing }) => {

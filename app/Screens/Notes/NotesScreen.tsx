@@ -11,7 +11,7 @@ import type { NotesEditorHandle, NotesEditorState } from '@Services/NotesEditor/
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { LinkSheet } from './Components/LinkSheet';
 import { NotesEditor } from './Components/NotesEditor';
 import { NotesHeader } from './Components/NotesHeader';
@@ -42,6 +42,12 @@ function TaskNotes({ listKey, task }: TaskProps): ReactElement {
   const [isEditingLink, setIsEditingLink] = useState(false);
   const { session, isTooLong, changeHtml, restartSession } = useNotesDraft(listKey, task);
 
+  // A sheet rises only for a keyboard that opens after it, and Keyboard.dismiss ignores a WebView.
+  async function openLinkSheet(): Promise<void> {
+    await KeyboardController.dismiss();
+    setIsEditingLink(true);
+  }
+
   return (
     <ScreenLayout>
       <NotesHeader
@@ -52,6 +58,7 @@ function TaskNotes({ listKey, task }: TaskProps): ReactElement {
       />
       <KeyboardAvoidingView
         behavior="padding"
+        automaticOffset
         // The keyboard covers the home indicator, so the toolbar needs no padding for it.
         keyboardVerticalOffset={CARD_GAP - paddingBottom}
         style={styles.body}
@@ -78,7 +85,7 @@ function TaskNotes({ listKey, task }: TaskProps): ReactElement {
           <NotesToolbar
             editorState={editorState}
             onToggleFormat={(format) => editorRef.current?.toggleFormat(format)}
-            onEditLink={() => setIsEditingLink(true)}
+            onEditLink={() => void openLinkSheet()}
           />
         </View>
       </KeyboardAvoidingView>

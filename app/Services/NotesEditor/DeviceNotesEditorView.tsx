@@ -8,6 +8,9 @@ import { type EditorPageProps, useNotesEditorBridge } from './useNotesEditorBrid
 /** The URL of a WebView whose source is an HTML string. */
 const EDITOR_PAGE_URL = 'about:blank';
 
+/** A constant, because the WebView warns when this prop changes identity. */
+const NO_DATA_DETECTORS = ['none' as const];
+
 function EditorWebView(props: EditorPageProps): ReactElement {
   const { onOpenLink, onTerminate } = props;
   const { editor, handlePageMessage } = useNotesEditorBridge(props);
@@ -28,6 +31,8 @@ function EditorWebView(props: EditorPageProps): ReactElement {
       onShouldStartLoadWithRequest={shouldLoadRequest}
       onOpenWindow={({ nativeEvent }) => onOpenLink(nativeEvent.targetUrl)}
       allowsLinkPreview={false}
+      // iOS would wrap phone numbers in links, which the editor would take for an edit.
+      dataDetectorTypes={NO_DATA_DETECTORS}
       // `appearance.fontSize` already includes the system's font scale.
       textZoom={100}
       onContentProcessDidTerminate={onTerminate}

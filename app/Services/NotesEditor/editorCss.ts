@@ -30,9 +30,10 @@ export function buildEditorCss(appearance: NotesEditorAppearance): string {
     ul[data-type='taskList'] { padding: 0; list-style: none; }
     li[data-checked] { display: flex; }
     li[data-checked] > label {
-      display: grid;
+      display: flex;
       flex: none;
-      place-items: center;
+      align-items: center;
+      justify-content: center;
       width: 2.75em;
       height: 2.75em;
       margin-inline-start: -0.75em;

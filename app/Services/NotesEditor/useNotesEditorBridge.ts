@@ -59,8 +59,12 @@ function createEditorHandle(editor: EditorBridge): NotesEditorHandle {
       const { canSetLink, isLinkActive } = editor.getEditorState();
       if (canSetLink || isLinkActive) editor.setLink(url);
       else editor.injectJS(buildInsertLinkScript(url, text));
+      editor.focus(null);
     },
-    removeLink: () => editor.setLink(''),
+    removeLink: () => {
+      editor.setLink('');
+      editor.focus(null);
+    },
     undoEdit: () => editor.undo(),
     redoEdit: () => editor.redo(),
   };

@@ -1,5 +1,5 @@
 import { useStores } from '@Contexts/StoresContext';
-import { exceedsByteLimit, MAX_NOTES_BYTES } from '@Domain/limits';
+import { isNotesTooLong } from '@Domain/limits';
 import type { ListKey, Task } from '@Domain/list';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
@@ -28,7 +28,7 @@ export function useNotesDraft(listKey: ListKey, { id: taskId, notesHtml }: Task)
 
   const changeHtml = useCallback(
     (html: string) => {
-      const exceedsLimit = exceedsByteLimit(html, MAX_NOTES_BYTES);
+      const exceedsLimit = isNotesTooLong(html);
       editorHtml.current = html;
       setIsTooLong(exceedsLimit);
       if (exceedsLimit) return;
@@ -41,7 +41,7 @@ export function useNotesDraft(listKey: ListKey, { id: taskId, notesHtml }: Task)
   const restartSession = useCallback(() => {
     const initialHtml = editorHtml.current;
     setSession(({ id }) => ({ id: id + 1, initialHtml }));
-    setIsTooLong(exceedsByteLimit(initialHtml, MAX_NOTES_BYTES));
+    setIsTooLong(isNotesTooLong(initialHtml));
   }, []);
 
   // After a reload or merge, the next keystroke in a stale editor would overwrite the new notes.

@@ -5,6 +5,7 @@ import type { TaskProps } from '@Components/TaskGate';
 import { TimeEntriesSheet } from '@Components/TimeEntriesSheet';
 import { CARD_GAP } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
+import { restoreSchedule } from '@Domain/dueOptions';
 import { setTaskDueAt, setTaskRepeat } from '@Domain/repeatingTask';
 import type { TaskUpdate } from '@Domain/taskEdits';
 import { getTaskSeconds } from '@Domain/timeEntries';
@@ -26,7 +27,7 @@ type SheetName = 'due' | 'repeat' | 'reminder' | 'timeEntries';
 
 /** The due date, repeat, reminder and time spent, with the sheets that edit them. */
 export function ScheduleCard({ listKey, task }: TaskProps): ReactElement {
-  const { tasks } = useStores();
+  const { messages, tasks } = useStores();
   const { isPro, requirePro } = useProGate();
   const [[openSheet, ...nextSheets], setSheetQueue] = useState<SheetName[]>([]);
   const totalSeconds = getTaskSeconds(task);
@@ -36,6 +37,13 @@ export function ScheduleCard({ listKey, task }: TaskProps): ReactElement {
 
   function updateTask(update: TaskUpdate): void {
     tasks.updateTask(listKey, task.id, update);
+  }
+
+  function clearDueDate(): void {
+    updateTask((current) => setTaskDueAt(current, null));
+    messages.showUndo(getText('taskDetail.due.cleared'), () =>
+      updateTask((current) => restoreSchedule(current, task)),
+    );
   }
 
   function closeSheet(): void {
@@ -49,7 +57,7 @@ export function ScheduleCard({ listKey, task }: TaskProps): ReactElement {
           task={task}
           isPro={isPro}
           onPress={() => requirePro('dueDates', () => setSheetQueue(['due']))}
-          onClear={() => updateTask((current) => setTaskDueAt(current, null))}
+          onClear={clearDueDate}
         />
         {task.dueAt !== null && (
           <Row

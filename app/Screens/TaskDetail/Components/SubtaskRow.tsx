@@ -1,6 +1,5 @@
 import { AppText } from '@Components/AppText';
 import { Checkbox } from '@Components/Checkbox';
-import { IconButton } from '@Components/IconButton';
 import { ProBadge } from '@Components/ProBadge';
 import { RowDivider } from '@Components/RowGroup';
 import { Touchable } from '@Components/Touchable';
@@ -34,23 +33,21 @@ export const SubtaskRow = memo(function SubtaskRow(props: SubtaskRowProps): Reac
   const { colors } = useTheme();
   const { isPro } = useProGate();
   const totalSeconds = sumSeconds(subtask.timeEntries);
+  const duration = totalSeconds > 0 ? formatDuration(totalSeconds) : undefined;
 
-  const editProps = {
-    onPress: () => onEdit(id),
-    accessibilityActions: ACTION_NAMES.map((name) => ({
-      name,
-      label: getText(`taskDetail.subtasks.${name}`),
-    })),
-    onAccessibilityAction: ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
-      if (actionName === 'moveUp') actions.reorderSubtask(id, Math.max(index - 1, 0));
-      if (actionName === 'moveDown') actions.reorderSubtask(id, index + 1);
-      if (actionName === 'delete') actions.deleteSubtask(id);
-    },
-  };
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (actionName === 'moveUp') actions.reorderSubtask(id, Math.max(index - 1, 0));
+    if (actionName === 'moveDown') actions.reorderSubtask(id, index + 1);
+    if (actionName === 'delete') actions.deleteSubtask(id);
+  }
 
   return (
     <View style={{ backgroundColor: isDragged ? colors.surfaceRaised : colors.surface }}>
-      <RowDivider />
+      <View style={isDragged && styles.hidden}>
+        <RowDivider />
+      </View>
       <View style={styles.row}>
         <Checkbox
           label={title}
@@ -58,8 +55,14 @@ export const SubtaskRow = memo(function SubtaskRow(props: SubtaskRowProps): Reac
           onChange={(isDone) => actions.setSubtaskDone(id, isDone)}
         />
         <Touchable
-          {...editProps}
           aria-label={getText('taskDetail.subtasks.edit', { title })}
+          aria-valuetext={duration}
+          accessibilityActions={ACTION_NAMES.map((name) => ({
+            name,
+            label: getText(`taskDetail.subtasks.${name}`),
+          }))}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() => onEdit(id)}
           style={styles.texts}
         >
           <AppText
@@ -70,9 +73,9 @@ export const SubtaskRow = memo(function SubtaskRow(props: SubtaskRowProps): Reac
           >
             {title}
           </AppText>
-          {totalSeconds > 0 && (
+          {duration !== undefined && (
             <AppText variant="caption" isSecondary>
-              {formatDuration(totalSeconds)}
+              {duration}
             </AppText>
           )}
         </Touchable>
@@ -88,13 +91,9 @@ export const SubtaskRow = memo(function SubtaskRow(props: SubtaskRowProps): Reac
           </Touchable>
         )}
         <Sortable.Handle>
-          <IconButton
-            {...editProps}
-            variant="plain"
-            icon={GripVertical}
-            iconSize={18}
-            label={getText('taskDetail.subtasks.reorder', { title })}
-          />
+          <View aria-hidden testID="subtaskHandle" style={styles.handle}>
+            <GripVertical size={18} color={isDragged ? colors.accent : colors.textSecondary} />
+          </View>
         </Sortable.Handle>
       </View>
     </View>
@@ -120,5 +119,12 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  handle: {
+    width: MIN_HIT_SIZE,
+    height: MIN_HIT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  hidden: { opacity: 0 },
   badge: { position: 'absolute', top: 3, right: -8, transform: [{ scale: 0.85 }] },
 });

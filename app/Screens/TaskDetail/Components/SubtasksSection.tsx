@@ -2,7 +2,7 @@ import { AppText } from '@Components/AppText';
 import { RowGroup } from '@Components/RowGroup';
 import { SectionHeader } from '@Components/SectionHeader';
 import type { TaskProps } from '@Components/TaskGate';
-import { DURATION_MS } from '@Constants/layout';
+import { DURATION_MS, MIN_HIT_SIZE } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { sortByOrder } from '@Domain/itemOrder';
 import type { Subtask } from '@Domain/list';
@@ -77,6 +77,8 @@ export function SubtasksSection({
             renderItem={renderRow}
             scrollableRef={scrollableRef}
             customHandle
+            dragActivationDelay={0}
+            dragActivationFailOffset={MIN_HIT_SIZE}
             overDrag="none"
             enableActiveItemSnap={false}
             activeItemScale={1.02}

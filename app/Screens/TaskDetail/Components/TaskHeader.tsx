@@ -2,15 +2,13 @@ import { AppText } from '@Components/AppText';
 import { BackButton } from '@Components/BackButton';
 import { ScreenHeader } from '@Components/ScreenHeader';
 import type { TaskProps } from '@Components/TaskGate';
-import { useStores } from '@Contexts/StoresContext';
-import { selectEntry } from '@Stores/libraryStore';
+import { useListEntry } from '@Hooks/useListEntry';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { TaskMenu } from './TaskMenu';
 
 export function TaskHeader({ listKey, task }: TaskProps): ReactElement {
-  const listName = useStore(useStores().library, (state) => selectEntry(state, listKey)?.name);
+  const listName = useListEntry(listKey)?.name;
   return (
     <ScreenHeader
       leading={

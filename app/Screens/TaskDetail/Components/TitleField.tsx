@@ -43,7 +43,9 @@ export function TitleField({ listKey, task }: TaskProps): ReactElement {
           onBlur={endEditing}
           style={[themeProps.style, styles.input, task.done && { color: colors.textSecondary }]}
         />
-        <FieldError message={errorText} />
+        <View style={styles.error}>
+          <FieldError message={errorText} />
+        </View>
       </View>
       {isTooLong && <DiscardGuard description={getText('taskDetail.unsavedTitle')} />}
     </View>
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
   // The negative margin aligns the box, not its hit area, with the screen margin.
   row: { flexDirection: 'row', gap: 2, marginLeft: -10 },
   field: { flex: 1 },
+  error: { top: -6, left: -4 },
   input: { ...TEXT_STYLES.display, minHeight: MIN_HIT_SIZE, paddingTop: 5, paddingBottom: 5 },
 });
