@@ -17,7 +17,7 @@ export interface ReminderSources {
 }
 
 /** Everything that a notification's text may show. */
-export type ReminderSubject =
+type ReminderSubject =
   | { kind: 'pomodoro' | 'lockedTask' }
   | { kind: 'task'; title: string; listName: string; dueAt: string }
   | { kind: 'countdown' | 'habit'; title: string };
@@ -102,6 +102,7 @@ function toScheduleEntry({ fireAt, appLink, subject, date }: Candidate): Schedul
  */
 export function buildReminderSchedule(sources: ReminderSources, now: Date): ScheduleEntry[] {
   const habits = sources.habits.filter((habit) => habit.reminderTime !== null);
+  // Enough days for the habits alone to fill every slot, whether each starts today or tomorrow.
   const habitDayCount = Math.ceil(MAX_SCHEDULED_REMINDERS / habits.length) + 1;
   const habitSeries = habits.map((habit) => listHabitCandidates(habit, habitDayCount, now));
 

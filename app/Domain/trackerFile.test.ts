@@ -16,8 +16,8 @@ describe.each([
 ])('the %s file', (name, { parseFile, serializeFile }) => {
   const text = readFixture(name);
 
-  it('writes its version 1 fixture back with the same values and key order', () => {
-    expect(serializeFile(parseFile(text))).toBe(JSON.stringify(JSON.parse(text)));
+  it('writes its version 1 fixture back byte for byte', () => {
+    expect(serializeFile(parseFile(text))).toBe(text);
   });
 
   it('opens like the original with a byte order mark, CRLF and tabs', () => {

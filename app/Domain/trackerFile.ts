@@ -2,9 +2,11 @@ import * as v from 'valibot';
 import { type Countdown, COUNTDOWN_REPEATS, uniteCompletions } from './countdown';
 import { type Habit, MAX_TARGET_PER_DAY, MIN_TARGET_PER_DAY, uniteCheckins } from './habit';
 import { isCalendarDate } from './calendarDate';
-import { formatVersionedJson, parseFields, parseVersionedJson } from './jsonFile';
+import { parseFields, parseVersionedJson } from './jsonFile';
 import { type FieldPath, ListFileError } from './listFileError';
 import { InstantSchema } from './listFileSchema';
+
+const TRACKER_FORMAT_VERSION = 1;
 
 export interface TrackerFile<Item> {
   items: Item[];
@@ -68,6 +70,11 @@ function assertUniqueKey<Item>(
   });
 }
 
+/** Indented like a list file, because the user receives this text in an export. */
+function serializeFields(fields: object): string {
+  return `${JSON.stringify({ formatVersion: TRACKER_FORMAT_VERSION, ...fields }, null, 2)}\n`;
+}
+
 export const COUNTDOWN_FORMAT: TrackerFormat<Countdown> = {
   fileName: 'countdowns.json',
   parseFile: (text) => {
@@ -79,7 +86,7 @@ export const COUNTDOWN_FORMAT: TrackerFormat<Countdown> = {
     return { items: countdowns, unknownFields };
   },
   serializeFile: ({ items, unknownFields }) =>
-    formatVersionedJson({ countdowns: items, ...unknownFields }),
+    serializeFields({ countdowns: items, ...unknownFields }),
   uniteHistory: uniteCompletions,
 };
 
@@ -93,7 +100,6 @@ export const HABIT_FORMAT: TrackerFormat<Habit> = {
     );
     return { items: habits, unknownFields };
   },
-  serializeFile: ({ items, unknownFields }) =>
-    formatVersionedJson({ habits: items, ...unknownFields }),
+  serializeFile: ({ items, unknownFields }) => serializeFields({ habits: items, ...unknownFields }),
   uniteHistory: uniteCheckins,
 };

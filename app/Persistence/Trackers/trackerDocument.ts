@@ -73,17 +73,13 @@ export function createTrackerDocument<Item extends { id: string }>(
   async function writeFile(): Promise<void> {
     const writtenFile = file;
     if (writtenFile === savedFile) return;
-    try {
-      await access.writeText(serializeFile(writtenFile));
-      savedFile = writtenFile;
-      if (fileState.saveError !== null) setFileState({ saveError: null });
-    } catch (saveError) {
-      setFileState({ saveError });
-    }
+    await access.writeText(serializeFile(writtenFile));
+    savedFile = writtenFile;
+    if (fileState.saveError !== null) setFileState({ saveError: null });
   }
 
   function flushWrite(): void {
-    void enqueueOperation(writeFile);
+    enqueueOperation(writeFile).catch((saveError: unknown) => setFileState({ saveError }));
   }
 
   async function loadFile(): Promise<void> {
@@ -123,7 +119,6 @@ export function createTrackerDocument<Item extends { id: string }>(
     const { items, counts } = uniteTrackers(file.items, restoredItems, uniteHistory);
     setItems(items);
     await enqueueOperation(writeFile);
-    if (fileState.saveError !== null) throw fileState.saveError;
     return counts;
   }
 
