@@ -39,6 +39,14 @@ captureState('recovery-conflict-locked', 'Sample data', async ({ app, page }) =>
   await app.runAction('Authentication is canceled');
   await app.runAction('Leave the app and return');
 });
+captureState('recovery-conflict-unlocked', 'Sample data', async ({ app, page }) => {
+  await editOnBothSides(app, page, 'Gift ideas');
+  await app.runAction('Authentication is canceled');
+  await app.runAction('Leave the app and return');
+  await page.getByRole('button', { name: 'Unlock to review' }).waitFor();
+  await app.runAction('Authentication succeeds');
+  await app.pressButton('Unlock to review');
+});
 
 captureState('recovery-versions-empty', 'Sample data', ({ app }) => openVersions(app));
 captureState('recovery-versions', HISTORY_SCENARIO, ({ app }) => openVersions(app));

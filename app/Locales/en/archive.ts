@@ -1,8 +1,6 @@
 export const archive = {
   fileName: 'Sheaf export %{date}.zip',
   copyName: '%{name} (restored)',
-  preparing: 'Getting ready',
-  progress: { one: '%{completedCount} of 1 list', other: '%{completedCount} of %{count} lists' },
   skipped: { one: '1 list was skipped', other: '%{count} lists were skipped' },
   export: {
     label: 'Export all data',

@@ -4,6 +4,7 @@ import { SectionHeader } from '@Components/SectionHeader';
 import { CARD_GAP } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
 import type { TreeRow } from '@Domain/listTree';
+import { describeError } from '@Locales/describeError';
 import { getText } from '@Locales/getText';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -39,7 +40,7 @@ function TreeCard({ row, onOpenSheet }: OpenSheetProps & { row: TreeRow }): Reac
 }
 
 export function ListTree({ onOpenSheet }: OpenSheetProps): ReactElement {
-  const isUnavailable = useStore(useStores().library, (state) => state.status === 'unavailable');
+  const { status, error } = useStore(useStores().library);
   const rows = useTreeRows();
   const { refreshLibrary, refreshControl } = useLibraryRefresh();
   const renderRow = useCallback(
@@ -65,11 +66,11 @@ export function ListTree({ onOpenSheet }: OpenSheetProps): ReactElement {
             title={getText('lists.title')}
             trailing={<LocationChip onOpenSheet={onOpenSheet} />}
           />
-          {isUnavailable && (
+          {status === 'unavailable' && (
             <Banner
               icon={CloudOff}
               title={getText('lists.unavailableTitle')}
-              description={getText('lists.unavailableWithCopies')}
+              description={getText('lists.unavailableWithCopies', { cause: describeError(error) })}
               action={{ label: getText('common.retry'), onPress: refreshLibrary }}
               style={styles.banner}
             />

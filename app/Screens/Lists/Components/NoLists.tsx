@@ -4,6 +4,7 @@ import { ScreenScrollView } from '@Components/ScreenScrollView';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresContext';
 import { ROOT_PATH } from '@Domain/path';
+import { describeError } from '@Locales/describeError';
 import { getText } from '@Locales/getText';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,7 +18,7 @@ import { LocationChip } from './LocationChip';
 
 /** The screen's body when it has no rows: the location is loading, empty or unreachable. */
 export function NoLists({ onOpenSheet }: OpenSheetProps): ReactElement {
-  const status = useStore(useStores().library, (state) => state.status);
+  const { status, error } = useStore(useStores().library);
   const isAppLocation = useIsAppLocation();
   const { refreshLibrary, refreshControl } = useLibraryRefresh();
 
@@ -29,7 +30,7 @@ export function NoLists({ onOpenSheet }: OpenSheetProps): ReactElement {
           icon={CloudOff}
           hueId="amber"
           title={getText('lists.unavailableTitle')}
-          description={getText('lists.unavailableWithoutCopies')}
+          description={getText('lists.unavailableWithoutCopies', { cause: describeError(error) })}
         >
           <Button label={getText('common.retry')} onPress={refreshLibrary} />
           <LocationChip onOpenSheet={onOpenSheet} />

@@ -1,7 +1,6 @@
 import { ConfirmSheet } from '@Components/ConfirmSheet';
-import { ProgressBar } from '@Components/ProgressBar';
+import { ListProgressSheet } from '@Components/ListProgressSheet';
 import { Row } from '@Components/Row';
-import { Sheet } from '@Components/Sheet';
 import { useStores } from '@Contexts/StoresContext';
 import { describeError } from '@Locales/describeError';
 import { getText } from '@Locales/getText';
@@ -27,11 +26,6 @@ export function ArchiveRow({ operation, icon, onStart }: ArchiveRowProps): React
   );
 }
 
-function describeProgress(completedCount: number, totalCount: number): string {
-  if (totalCount === 0) return getText('archive.preparing');
-  return getText('archive.progress', { completedCount, count: totalCount });
-}
-
 function JobSheet({ operation, onStart }: Omit<ArchiveRowProps, 'icon'>): ReactNode {
   const { archive } = useStores();
   const job = useStore(archive, (state) => (state.operation === operation ? state.job : null));
@@ -40,17 +34,11 @@ function JobSheet({ operation, onStart }: Omit<ArchiveRowProps, 'icon'>): ReactN
   switch (job.status) {
     case 'running':
       return (
-        <Sheet
+        <ListProgressSheet
           title={getText(`archive.${operation}.running`)}
-          onBlockedDismiss={() => undefined}
-          onClose={archive.dismissJob}
-        >
-          <ProgressBar
-            label={describeProgress(job.completedCount, job.totalCount)}
-            completedCount={job.completedCount}
-            totalCount={job.totalCount}
-          />
-        </Sheet>
+          completedCount={job.completedCount}
+          totalCount={job.totalCount}
+        />
       );
     case 'failed':
       return (
