@@ -9,6 +9,7 @@ import { createLauncher, type Launcher } from '../launcher';
 import { restoreFakeBilling } from '../restoreFakeBilling';
 import { adaptBrowserGestures } from './adaptBrowserGestures';
 import { adaptBrowserPage } from './adaptBrowserPage';
+import { applyFontScale } from './applyFontScale';
 import { IndexedDbMap } from './IndexedDbMap';
 
 declare global {
@@ -22,6 +23,8 @@ declare global {
 export function launchInBrowser(): Launcher {
   adaptBrowserPage();
   adaptBrowserGestures();
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+  if (fontScale > 1) applyFontScale(fontScale);
   const fileNodes = new IndexedDbMap<FakeNode>();
 
   function createPersistentFakes(): FakeServices {

@@ -6,12 +6,12 @@ export const NOW = new Date('2027-01-09T09:41:00Z');
 
 export { getCenter } from '../../scripts/touchscreen';
 
-export async function createAppDriver(page: Page) {
+export async function createAppDriver(page: Page, fontScale = 1) {
   const session = await page.context().newCDPSession(page);
 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
   await page.clock.setSystemTime(NOW);
-  await page.goto('/');
+  await page.goto(`/?fontScale=${fontScale}`);
   await page.waitForFunction(() => 'launcher' in window);
 
   return {
