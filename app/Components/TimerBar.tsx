@@ -27,7 +27,7 @@ interface TimerBarProps {
 /** The minimized timer. Renders nothing unless a timer is active or has just finished. */
 export function TimerBar({ onPress }: TimerBarProps): ReactNode {
   const { timer } = useStores();
-  const { colors, hues } = useTheme();
+  const { hues } = useTheme();
   const { activeTimer, stopStatus, finishedTimer } = useStore(timer);
 
   if (stopStatus === 'failed') {
@@ -36,7 +36,6 @@ export function TimerBar({ onPress }: TimerBarProps): ReactNode {
         icon={CircleAlert}
         title={getText('timer.unsaved.title')}
         fillColor={hues.rose.fill}
-        contentColor={colors.onPrimary}
         action={{
           icon: RotateCw,
           label: getText('timer.unsaved.retry'),
@@ -50,9 +49,8 @@ export function TimerBar({ onPress }: TimerBarProps): ReactNode {
     return (
       <BarLayout
         icon={CircleCheck}
-        title={getText('timer.finished')}
+        title={getText('timer.bar.finished')}
         fillColor={hues.green.fill}
-        contentColor={colors.onPrimary}
         action={{
           icon: X,
           label: getText('timer.bar.dismiss'),
@@ -96,7 +94,8 @@ interface BarLayoutProps extends TimerBarProps {
   icon: LucideIcon;
   title: string;
   fillColor: string;
-  contentColor: string;
+  /** Defaults to `onPrimary`. */
+  contentColor?: string;
   action: { icon: LucideIcon; label: string; onPress: () => void };
   children?: ReactNode;
 }
@@ -110,6 +109,8 @@ function BarLayout({
   onPress,
   children,
 }: BarLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const color = contentColor ?? colors.onPrimary;
   return (
     <View style={[styles.bar, { backgroundColor: fillColor }]}>
       <Touchable
@@ -117,13 +118,13 @@ function BarLayout({
         onPress={() => onPress()}
         style={styles.summary}
       >
-        <Icon size={20} color={contentColor} />
-        <AppText weight="medium" color={contentColor} numberOfLines={1} style={styles.title}>
+        <Icon size={20} color={color} />
+        <AppText weight="medium" color={color} numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
         {children}
       </Touchable>
-      <IconButton variant="plain" color={contentColor} {...action} />
+      <IconButton variant="plain" color={color} {...action} />
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createList, createTask } from '../support/listFixtures';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 /** Opens the list and presses its lock row, which opens the sheet or the Paywall. */
 async function renderLockSheet({ pro = true, locked = false } = {}) {
-  const app = await renderApp({ pro, lists: [createList({ locked, tasks: [createTask()] })] });
+  const list = createList({ locked, tasks: [createTask()] });
+  const settings = { widgetListPath: 'Kitchen.sheaf', widgetListId: list.id };
+  const app = await renderApp({ pro, lists: [list], settings });
   await app.pressButton('Kitchen');
   await app.pressButton('List options');
   await app.pressButton(locked ? 'Unlock list' : 'Lock list');
@@ -34,6 +36,17 @@ it.each([
     expect(await readSavedLock()).toBe(expectedLock);
   },
 );
+
+it("removes the list's tasks from the widget when it is locked", async () => {
+  const { fakes, pressButton } = await renderLockSheet();
+  await advanceTime(2000);
+  expect(JSON.stringify(fakes.widgetPublisher.readSnapshot())).toContain('Buy paint');
+
+  await pressButton('Lock list');
+  await advanceTime(2000);
+
+  expect(JSON.stringify(fakes.widgetPublisher.readSnapshot())).not.toContain('Buy paint');
+});
 
 it('keeps the list open after locking it, with no second prompt', async () => {
   const { fakes, pressButton } = await renderLockSheet();

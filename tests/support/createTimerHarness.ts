@@ -1,6 +1,9 @@
+import { createLockStore } from '@Stores/lockStore';
 import { createTasksStore } from '@Stores/tasksStore';
 import { createTimerStore } from '@Stores/timerStore';
+import { createFakeAuthenticator } from '../../dev/fakeAuthenticator';
 import { createFakeKeepAwake } from '../../dev/fakeKeepAwake';
+import { createFakeScreenPrivacy } from '../../dev/fakeScreenPrivacy';
 import { createListHarness, launchListStores } from './createListHarness';
 import { createList, createSubtask, createTask } from './listFixtures';
 
@@ -9,7 +12,12 @@ const LIST_PATH = 'Kitchen.sheaf';
 function addTimerStore(listStores: ReturnType<typeof launchListStores>) {
   const { storage, keyValueStore } = listStores;
   const keepAwake = createFakeKeepAwake();
-  const tasks = createTasksStore({ ...listStores, lock: { authorizeList: async () => true } });
+  const lock = createLockStore({
+    ...listStores,
+    authenticator: createFakeAuthenticator(),
+    screenPrivacy: createFakeScreenPrivacy(),
+  });
+  const tasks = createTasksStore({ ...listStores, lock });
   const timer = createTimerStore({ ...listStores, keepAwake, tasks });
   const stopTimerStore = timer.start();
 

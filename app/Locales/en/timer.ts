@@ -11,7 +11,7 @@ export const timer = {
   paused: 'Paused',
   endsAt: 'Ends at %{time}',
   startedAt: 'Started at %{time}',
-  finished: 'Pomodoro finished',
+  finished: 'Finished',
   added: '%{duration} added',
   total: '%{duration} on this task so far',
   noTotal: 'No time on this task yet',
@@ -25,7 +25,7 @@ export const timer = {
   unsaved: {
     failed: "Can't save the time",
     title: 'Time not saved',
-    description: "Sheaf couldn't add %{duration} to the task. It is kept until you discard it.",
+    description: "Sheaf couldn't add %{duration} to the task. The time is kept for now.",
     retry: 'Try again',
     discard: 'Discard the time',
   },
@@ -42,6 +42,7 @@ export const timer = {
     open: 'Open timer, %{title}',
     pause: 'Pause timer',
     resume: 'Resume timer',
+    finished: 'Pomodoro finished',
     dismiss: 'Dismiss',
   },
   entries: {

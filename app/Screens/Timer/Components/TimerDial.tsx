@@ -24,8 +24,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 const DIAL_SIZE = 300;
-/** The window at which the dial has its full size. */
-const FULL_SIZE_WINDOW = { width: 380, height: 800 };
+/** The window space that the rest of the screen needs. The dial shrinks to leave it free. */
+const RESERVED_SIZE = { width: 80, height: 470 };
+const MIN_DIAL_SCALE = 0.7;
 const HOUR_DIGITS_SCALE = 0.72;
 const RING_ACCENT_RATIO = 0.35;
 /** Text inside the ring cannot wrap or scroll. */
@@ -34,7 +35,8 @@ const CHECK_ANIMATION = ZoomIn.duration(DURATION_MS.long);
 
 function useDialScale(): number {
   const { width, height } = useWindowDimensions();
-  return Math.min(1, width / FULL_SIZE_WINDOW.width, height / FULL_SIZE_WINDOW.height);
+  const size = Math.min(DIAL_SIZE, width - RESERVED_SIZE.width, height - RESERVED_SIZE.height);
+  return Math.max(MIN_DIAL_SCALE, size / DIAL_SIZE);
 }
 
 function describeTimer(timer: ActiveTimer | null): string {
@@ -98,11 +100,7 @@ export function FinishedDial(): ReactElement {
       <Animated.View entering={CHECK_ANIMATION}>
         <Check size={72 * scale} strokeWidth={2.5} color={colors.accent} />
       </Animated.View>
-      <AppText
-        role="alert"
-        variant={scale < 1 ? 'cardTitle' : 'header'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <AppText role="alert" variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {getText('timer.finished')}
       </AppText>
       <AppText isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.finishedCaption}>
@@ -140,6 +138,6 @@ function Dial({ progress, isPaused, children }: DialProps): ReactElement {
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', justifyContent: 'center' },
-  digits: { flexDirection: 'row' },
+  digits: { flexDirection: 'row', justifyContent: 'center' },
   finishedCaption: { marginTop: 2, marginBottom: 24 },
 });

@@ -2,7 +2,7 @@ import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresContext';
 import type { TimerMode } from '@Domain/list';
 import { findTimedEntry } from '@Domain/timedItem';
-import { type ActiveTimer, getTimerProFeature } from '@Domain/timer';
+import { type ActiveTimer, getTimerProFeature, pauseTimer } from '@Domain/timer';
 import { useProGate } from '@Hooks/useProGate';
 import type { TimerTarget } from '@Stores/timerStore';
 import { useState } from 'react';
@@ -71,8 +71,8 @@ export function useTargetTimer(target: TimerTarget): TargetTimer {
   }
 
   function stopTimer(): void {
+    if (phase.name === 'active') setStoppedTimer(pauseTimer(phase.activeTimer, new Date()));
     stopAndClose();
-    setStoppedTimer(timer.getState().activeTimer);
   }
 
   const mode = phase.name === 'active' ? phase.activeTimer.mode : selectedMode;
