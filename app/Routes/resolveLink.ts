@@ -38,7 +38,6 @@ async function resolveListLink(
   await library.waitUntilLoaded();
   const listKey = link.listId ? library.findKeyById(link.listId) : findDefaultListKey(stores);
   if (listKey === null) return buildFallback(link.listId ? 'links.listMissing' : 'links.noLists');
-  if (!(await lock.authorizeList(listKey))) return LISTS_DESTINATION;
 
   const focusQuickAdd = link.target === 'quickAdd';
   const routes: StackRoute[] = [{ name: 'ListDetail', params: { listKey, focusQuickAdd } }];
@@ -47,7 +46,8 @@ async function resolveListLink(
     if (!tasks.some((task) => task.id === link.taskId)) return buildFallback('links.taskMissing');
     routes.push({ name: 'TaskDetail', params: { listKey, taskId: link.taskId } });
   }
-  return { ...LISTS_DESTINATION, routes };
+  const isAuthorized = await lock.authorizeList(listKey);
+  return isAuthorized ? { ...LISTS_DESTINATION, routes } : LISTS_DESTINATION;
 }
 
 async function resolveCountdownLink(

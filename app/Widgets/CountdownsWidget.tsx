@@ -23,7 +23,7 @@ import {
 const VERTICAL_PADDING = 10;
 const ROW_HEIGHT = 38;
 const ROW_GAP = 6;
-const NEAREST_COLUMN_WIDTH = 116;
+const NEAREST_COLUMN_WIDTH = 122;
 const MIN_HEIGHT_WITH_CAPTION = 140;
 
 type CountdownsWidgetProps = WidgetProps<CountdownsContent>;

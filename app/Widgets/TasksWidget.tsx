@@ -36,7 +36,7 @@ export function TasksWidget(props: TasksWidgetProps): ReactElement {
       {isMedium ? <MediumHeader {...props} /> : <SmallHeader {...props} />}
       {content.rows.length === 0 && <EmptyState {...props} />}
       {selectFittingRows(content.rows, rowsHeight, ROW_HEIGHT).map((row) => (
-        <Row key={row.url} row={row} hasDetail={isMedium} theme={theme} />
+        <Row key={row.url} row={row} isMedium={isMedium} theme={theme} />
       ))}
     </WidgetCard>
   );
@@ -54,11 +54,11 @@ function SmallHeader({ content, theme: { colors } }: TasksWidgetProps): ReactEle
 function MediumHeader({ content, theme: { colors, hues } }: TasksWidgetProps): ReactElement {
   return (
     <FlexWidget style={styles.mediumHeader}>
-      <FlexWidget style={{ ...FILL_ROW, flexDirection: 'row' }}>
+      <FlexWidget style={{ ...FILL_ROW, flexDirection: 'row', flexGap: 5 }}>
         <WidgetText variant="title" text={content.listName} color={colors.text} />
         <WidgetText
           variant="caption"
-          text={` · ${content.countLabel}`}
+          text={`· ${content.countLabel}`}
           color={colors.textSecondary}
         />
       </FlexWidget>
@@ -82,19 +82,23 @@ function EmptyState({ content, theme: { colors, hues } }: TasksWidgetProps): Rea
 
 interface RowProps {
   row: TaskRow;
-  hasDetail: boolean;
+  isMedium: boolean;
   theme: Theme;
 }
 
-function Row({ row, hasDetail, theme }: RowProps): ReactElement {
+function Row({ row, isMedium, theme }: RowProps): ReactElement {
   const tintColor = getTintColor(row.tint, theme);
   return (
     <FlexWidget style={styles.row} {...buildLinkProps(row.url, [row.title, row.detail])}>
       <WidgetTile size={8} color={tintColor} />
       <FlexWidget style={FILL_ROW}>
-        <WidgetText variant="row" text={row.title} color={theme.colors.text} />
+        <WidgetText
+          variant={isMedium ? 'row' : 'detail'}
+          text={row.title}
+          color={theme.colors.text}
+        />
       </FlexWidget>
-      {hasDetail && <WidgetText variant="detail" text={row.detail} color={tintColor} />}
+      {isMedium && <WidgetText variant="detail" text={row.detail} color={tintColor} />}
     </FlexWidget>
   );
 }

@@ -36,7 +36,7 @@ function createTasksSnapshot(titles: string[]) {
 
 it.each([
   ['Tasks', 160, ['Kitchen', '1 to do', 'Buy paint']],
-  ['Tasks', 340, ['Kitchen', ' · 1 to do', 'Buy paint', 'Today']],
+  ['Tasks', 340, ['Kitchen', '· 1 to do', 'Buy paint', 'Today']],
   ['Countdowns', 160, ['22', 'days left', 'Rent', 'Then Lisbon in 48']],
   ['Countdowns', 340, ['22', 'days left', 'Rent', 'Sun 31 Jan', 'Lisbon', '48 days']],
   ['Habits', 160, ['1/1', 'Habits today']],

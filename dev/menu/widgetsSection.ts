@@ -16,7 +16,10 @@ function createWidgetSeed(today: CalendarDate, widgetListPath: string): Seed {
 export const widgetsSection: MenuSection = {
   title: 'Widgets',
   scenarios: {
-    'Widgets with content': (today) => createWidgetSeed(today, KITCHEN_PATH),
+    'Widgets with content': (today) => ({
+      ...createWidgetSeed(today, KITCHEN_PATH),
+      countdowns: createSampleCountdowns(today).filter(({ targetDate }) => targetDate > today),
+    }),
     'Widget list locked': (today) => createWidgetSeed(today, 'Gift ideas.sheaf'),
     'Widget list missing': (today) => createWidgetSeed(today, 'Removed.sheaf'),
     'Widgets with everything done': (today) => ({

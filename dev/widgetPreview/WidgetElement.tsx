@@ -19,7 +19,16 @@ function toViewStyle(style: FlexWidgetStyle = {}): ViewStyle {
     if (size === 'match_parent') return '100%';
     return size === 'wrap_content' ? 'auto' : size;
   };
-  return { ...sharedStyle, width: toDimension(width), height: toDimension(height), gap: flexGap };
+  // Android's LinearLayout clips its children, and aligns a row of texts on their baseline.
+  const alignItems = style.flexDirection === 'row' ? 'baseline' : 'flex-start';
+  return {
+    overflow: 'hidden',
+    alignItems,
+    ...sharedStyle,
+    width: toDimension(width),
+    height: toDimension(height),
+    gap: flexGap,
+  };
 }
 
 interface WidgetElementProps {
@@ -56,8 +65,12 @@ export function WidgetElement({ element, onOpenUrl }: WidgetElementProps): React
   return <WidgetElement element={renderComponent(element.props)} onOpenUrl={onOpenUrl} />;
 }
 
+interface ContainerProps extends FlexWidgetProps {
+  children?: ReactNode;
+}
+
 function Container({ element, onOpenUrl }: WidgetElementProps): ReactElement {
-  const { style, children, clickActionData, accessibilityLabel } = element.props as FlexWidgetProps;
+  const { style, children, clickActionData, accessibilityLabel } = element.props as ContainerProps;
   const gradient = style?.backgroundGradient;
 
   function renderChild(child: ReactNode): ReactNode {

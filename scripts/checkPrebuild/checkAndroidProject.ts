@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
 import { LIST_MIME_TYPE, WIDGET_NAMES } from '../../app/Constants/appConfig';
 import { FONT_FAMILY } from '../../app/Constants/typography';
+import { addCheck } from './addCheck';
 import type { GeneratedProject } from './generateProject';
 import { listPermissions } from './listPermissions';
 
@@ -28,7 +28,7 @@ export function checkAndroidProject(project: GeneratedProject): void {
   const { assertFileContains, assertFileExists } = project;
 
   for (const widgetName of WIDGET_NAMES) {
-    it(`Android: declares the ${widgetName} widget with its preview and updates`, () => {
+    addCheck(`Android: declares the ${widgetName} widget with its preview and updates`, () => {
       const resourceName = widgetName.toLowerCase();
       assertFileContains(MANIFEST_PATH, `<receiver android:name=".widget.${widgetName}"`);
       assertFileContains(`${PROVIDERS_PATH}/${widgetName}.java`, 'extends MidnightWidgetProvider');
@@ -41,41 +41,41 @@ export function checkAndroidProject(project: GeneratedProject): void {
     });
   }
 
-  it('Android: bundles the fonts of the widgets', () => {
+  addCheck('Android: bundles the fonts of the widgets', () => {
     for (const fontFamily of Object.values(FONT_FAMILY)) {
       assertFileExists(`${MAIN_PATH}/assets/fonts/${fontFamily}.ttf`);
     }
   });
 
-  it('Android: opens sheaf: links', () => {
+  addCheck('Android: opens sheaf: links', () => {
     assertFileContains(MANIFEST_PATH, '<data android:scheme="sheaf"/>');
   });
 
-  it('Android: opens list files', () => {
+  addCheck('Android: opens list files', () => {
     for (const mimeType of [LIST_MIME_TYPE, 'application/octet-stream']) {
       assertFileContains(MANIFEST_PATH, `android:scheme="content" android:mimeType="${mimeType}"`);
     }
   });
 
-  it('Android: shows the lists in the system file browser', () => {
+  addCheck('Android: shows the lists in the system file browser', () => {
     const manifestPath = 'modules/document-storage/android/src/main/AndroidManifest.xml';
     assertFileContains(manifestPath, 'android.content.action.DOCUMENTS_PROVIDER');
     assertFileContains(manifestPath, 'android:permission="android.permission.MANAGE_DOCUMENTS"');
   });
 
-  it('Android: autolinks both local modules', () => {
+  addCheck('Android: autolinks both local modules', () => {
     project.assertLocalModulesLinked('android');
   });
 
-  it('Android: turns allowBackup off', () => {
+  addCheck('Android: turns allowBackup off', () => {
     assertFileContains(MANIFEST_PATH, 'android:allowBackup="false"');
   });
 
-  it('Android: requests only the expected permissions', () => {
+  addCheck('Android: requests only the expected permissions', () => {
     assert.deepEqual(listPermissions(project), EXPECTED_PERMISSIONS);
   });
 
-  it('Android: declares both quick actions with their icons', () => {
+  addCheck('Android: declares both quick actions with their icons', () => {
     assertFileContains(MANIFEST_PATH, 'android:resource="@xml/shortcuts"');
     assertFileContains(`${RESOURCES_PATH}/xml/shortcuts.xml`, 'android:data="sheaf://quick-add"');
     assertFileContains(`${RESOURCES_PATH}/xml/shortcuts.xml`, 'android:data="sheaf://habits"');
@@ -83,23 +83,23 @@ export function checkAndroidProject(project: GeneratedProject): void {
     assertFileExists(`${RESOURCES_PATH}/mipmap-anydpi-v26/action_check_in.xml`);
   });
 
-  it('Android: has a monochrome launcher icon', () => {
+  addCheck('Android: has a monochrome launcher icon', () => {
     assertFileContains(`${RESOURCES_PATH}/mipmap-anydpi-v26/ic_launcher.xml`, '<monochrome');
   });
 
-  it('Android: has the notification icon', () => {
+  addCheck('Android: has the notification icon', () => {
     assertFileExists(`${RESOURCES_PATH}/drawable-xxxhdpi/notification_icon.png`);
   });
 
-  it('Android: adds the Maven repository of Notifee', () => {
+  addCheck('Android: adds the Maven repository of Notifee', () => {
     assertFileContains('android/gradle.properties', '@notifee/react-native/android/libs');
   });
 
-  it('Android: draws edge to edge', () => {
+  addCheck('Android: draws edge to edge', () => {
     assertFileContains('android/gradle.properties', 'edgeToEdgeEnabled=true');
   });
 
-  it('Android: starts on the splash screen', () => {
+  addCheck('Android: starts on the splash screen', () => {
     assertFileContains(MANIFEST_PATH, 'android:theme="@style/BootTheme"');
     assertFileExists(`${RESOURCES_PATH}/drawable-xxxhdpi/bootsplash_logo.png`);
   });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
 import { APP_GROUP_ID, LIST_MIME_TYPE, LIST_UTI } from '../../app/Constants/appConfig';
 import { FONT_FAMILY } from '../../app/Constants/typography';
+import { addCheck } from './addCheck';
 import type { GeneratedProject } from './generateProject';
 
 const APP_INFO_PATH = 'ios/Sheaf/Info.plist';
@@ -29,69 +29,69 @@ export function checkIosProject(project: GeneratedProject): void {
     assert.ok(compactXml.includes(expectedXml), `${filePath} lacks ${expectedXml}`);
   }
 
-  it('iOS: embeds the widget extension', () => {
+  addCheck('iOS: embeds the widget extension', () => {
     assertFileContains(XCODE_PROJECT_PATH, 'SheafWidgets.appex in Embed Foundation Extensions');
   });
 
-  it('iOS: gives the app and the widgets one deployment target', () => {
+  addCheck('iOS: gives the app and the widgets one deployment target', () => {
     const settings = project.readText(XCODE_PROJECT_PATH).match(/IPHONEOS_DEPLOYMENT_TARGET.*/g);
     assert.deepEqual([...new Set(settings)], ['IPHONEOS_DEPLOYMENT_TARGET = 16.4;']);
   });
 
-  it('iOS: puts the app and the widgets in the App Group', () => {
+  addCheck('iOS: puts the app and the widgets in the App Group', () => {
     for (const filePath of ENTITLEMENTS_PATHS) {
       assertPlistEntry(filePath, 'com.apple.security.application-groups', [APP_GROUP_ID]);
     }
     assertPlistEntry(WIDGETS_INFO_PATH, 'AppGroupIdentifier', APP_GROUP_ID);
   });
 
-  it('iOS: bundles the fonts of the widgets', () => {
+  addCheck('iOS: bundles the fonts of the widgets', () => {
     const fileNames = Object.values(FONT_FAMILY).map((fontFamily) => `${fontFamily}.ttf`);
     assertPlistEntry(WIDGETS_INFO_PATH, 'UIAppFonts', fileNames);
     for (const fileName of fileNames) assertFileExists(`targets/widgets/${fileName}`);
   });
 
-  it('iOS: opens sheaf: links', () => {
+  addCheck('iOS: opens sheaf: links', () => {
     assertPlistEntry(APP_INFO_PATH, 'CFBundleURLSchemes', ['sheaf', 'app.sheaf.mobile']);
   });
 
-  it('iOS: opens list files', () => {
+  addCheck('iOS: opens list files', () => {
     assertPlistEntry(APP_INFO_PATH, 'UTTypeIdentifier', LIST_UTI);
     assertPlistEntry(APP_INFO_PATH, 'public.filename-extension', ['sheaf']);
     assertPlistEntry(APP_INFO_PATH, 'public.mime-type', [LIST_MIME_TYPE]);
     assertPlistEntry(APP_INFO_PATH, 'LSItemContentTypes', [LIST_UTI]);
   });
 
-  it('iOS: shows the lists in Files', () => {
+  addCheck('iOS: shows the lists in Files', () => {
     assertPlistEntry(APP_INFO_PATH, 'UIFileSharingEnabled', true);
     assertPlistEntry(APP_INFO_PATH, 'LSSupportsOpeningDocumentsInPlace', true);
   });
 
-  it('iOS: keeps the MMKV settings out of Files', () => {
+  addCheck('iOS: keeps the MMKV settings out of Files', () => {
     assertPlistEntry(APP_INFO_PATH, 'AppGroupIdentifier', APP_GROUP_ID);
   });
 
-  it('iOS: autolinks both local modules', () => {
+  addCheck('iOS: autolinks both local modules', () => {
     project.assertLocalModulesLinked('apple');
   });
 
-  it('iOS: requests only the expected permissions', () => {
+  addCheck('iOS: requests only the expected permissions', () => {
     const keys = project.readText(APP_INFO_PATH).match(/\w+UsageDescription/g);
     assert.deepEqual(keys, ['NSFaceIDUsageDescription', 'NSLocalNetworkUsageDescription']);
     // The second key is the development client's, and this build phase removes it.
     assertFileContains(XCODE_PROJECT_PATH, 'Strip Local Network Keys for Release');
   });
 
-  it('iOS: declares both quick actions', () => {
+  addCheck('iOS: declares both quick actions', () => {
     assertPlistEntry(APP_INFO_PATH, 'url', 'sheaf://quick-add');
     assertPlistEntry(APP_INFO_PATH, 'url', 'sheaf://habits');
   });
 
-  it('iOS: declares no tracking in the privacy manifest', () => {
+  addCheck('iOS: declares no tracking in the privacy manifest', () => {
     assertPlistEntry('ios/Sheaf/PrivacyInfo.xcprivacy', 'NSPrivacyTracking', false);
   });
 
-  it('iOS: starts on the splash screen', () => {
+  addCheck('iOS: starts on the splash screen', () => {
     assertPlistEntry(APP_INFO_PATH, 'UILaunchStoryboardName', 'BootSplash');
     assertFileContains('ios/Sheaf/AppDelegate.swift', 'RNBootSplash.initWithStoryboard');
   });

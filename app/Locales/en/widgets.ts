@@ -1,8 +1,8 @@
 export const widgets = {
   outdated: { title: 'Open Sheaf', caption: 'Tap to bring this up to date' },
-  noList: { title: 'Choose a list', caption: 'Tap to pick the list to show here' },
-  lockedList: { title: 'List locked', caption: 'Tap to pick another list to show here' },
-  missingList: { title: 'List not found', caption: 'Tap to pick another list to show here' },
+  noList: { title: 'Choose a list', caption: 'Its tasks for today show here' },
+  lockedList: { title: 'List locked', caption: 'Tap to pick another list' },
+  missingList: { title: 'List not found', caption: 'Tap to pick another list' },
   noCountdowns: { title: 'No dates yet', caption: 'Tap to add your first countdown' },
   noHabits: { title: 'No habits yet', caption: 'Tap to start your first streak' },
   toDoCount: '%{count} to do',

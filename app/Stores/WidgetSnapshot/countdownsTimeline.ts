@@ -6,7 +6,7 @@ import {
   getDaysLeft,
   sortCountdowns,
 } from '@Domain/countdown';
-import { resolveThemeId, type ThemeId } from '@Domain/themeId';
+import type { ThemeId } from '@Domain/themeId';
 import type { CountdownsContent, WidgetTimeline } from '@Domain/widgetSnapshot';
 import { formatShortDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
@@ -54,7 +54,7 @@ export function buildCountdownsTimeline(
       ...describeDaysLeft(getDaysLeft(nearest.targetDate, date)),
       dateLabel,
       nextLabel: formatNextLabel(following[0], date) ?? dateLabel,
-      themeId: resolveThemeId(nearest.color, appThemeId),
+      themeId: appThemeId,
       rows: following.slice(0, MAX_FOLLOWING_COUNT).map(({ id, title, targetDate }) => ({
         title,
         detail: formatRowDetail(getDaysLeft(targetDate, date)),

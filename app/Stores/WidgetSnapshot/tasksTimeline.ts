@@ -1,6 +1,6 @@
 import { formatAppLink } from '@Domain/appLink';
-import type { CalendarDate } from '@Domain/calendarDate';
-import { getDueDate, getDueTime } from '@Domain/dueAt';
+import { addCalendarDays, type CalendarDate, toLocalInstant } from '@Domain/calendarDate';
+import { getDueDate, getDueTime, getDueTimestamp } from '@Domain/dueAt';
 import type { ListFile, Task } from '@Domain/list';
 import { TASK_COMPARATORS } from '@Domain/taskSort';
 import { resolveThemeId, type ThemeId } from '@Domain/themeId';
@@ -38,8 +38,8 @@ export function buildTasksTimeline(
   const listId = list.id;
   const themeId = resolveThemeId(list.theme, appThemeId);
   const openTasks = list.tasks.filter((task) => !task.done).sort(TASK_COMPARATORS.dueDate);
-  const dueDates = openTasks.flatMap(({ dueAt }) => (dueAt === null ? [] : getDueDate(dueAt)));
-  const undatedTasks = openTasks.slice(dueDates.length);
+  const dueTimestamps = openTasks.filter(({ dueAt }) => dueAt !== null).map(getDueTimestamp);
+  const undatedTasks = openTasks.slice(dueTimestamps.length);
 
   function buildRow({ id, title, dueAt }: Task, date: CalendarDate): TaskRow {
     const url = formatAppLink({ target: 'task', listId, taskId: id });
@@ -47,7 +47,8 @@ export function buildTasksTimeline(
   }
 
   return buildContentTimeline(formatAppLink({ target: 'list', listId }), today, (date) => {
-    const dueTaskCount = dueDates.findLastIndex((dueDate) => dueDate <= date) + 1;
+    const endTimestamp = toLocalInstant(addCalendarDays(date, 1), '00:00').getTime();
+    const dueTaskCount = dueTimestamps.findLastIndex((timestamp) => timestamp < endTimestamp) + 1;
     const dueTasks = openTasks.slice(0, Math.min(dueTaskCount, MAX_ROW_COUNT));
     const visibleTasks = [...dueTasks, ...undatedTasks.slice(0, MAX_ROW_COUNT - dueTasks.length)];
     return {

@@ -10,8 +10,8 @@ const MAX_FONT_SCALE = 1.15;
 const TEXT_STYLES = {
   caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13 },
   detail: { fontFamily: FONT_FAMILY.medium, fontSize: 13 },
-  row: { fontFamily: FONT_FAMILY.medium, fontSize: 15 },
-  title: { fontFamily: FONT_FAMILY.semiBold, fontSize: 17 },
+  row: { fontFamily: FONT_FAMILY.medium, fontSize: 14 },
+  title: { fontFamily: FONT_FAMILY.semiBold, fontSize: 16 },
 };
 
 interface WidgetTextProps extends Pick<TextWidgetProps, 'text' | 'maxLines' | 'truncate'> {
