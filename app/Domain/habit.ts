@@ -55,7 +55,7 @@ export function getCheckinCount(habit: Habit, date: CalendarDate): number {
 }
 
 /** Indexes the counts on or after `startDate` by date. */
-export function getCheckinCounts(habit: Habit, startDate: CalendarDate): Map<CalendarDate, number> {
+function getCheckinCounts(habit: Habit, startDate: CalendarDate): Map<CalendarDate, number> {
   const checkins = habit.checkins.filter((checkin) => checkin.date >= startDate);
   return new Map(checkins.map(({ date, count }) => [date, count]));
 }
