@@ -22,6 +22,7 @@ export const files = {
       "A list that isn't downloaded or can't be copied is never moved. Still in the previous location:",
   },
   listProgress: {
+    zero: 'Getting ready',
     one: '%{completedCount} of 1 list',
     other: '%{completedCount} of %{count} lists',
   },
