@@ -15,8 +15,6 @@ export interface ListEntry {
   summary: ListSummary | null;
   /** The cause, when `status` is `unreadable`. */
   error: Error | null;
-  /** True while a failed write or a conflict keeps edits out of the file. */
-  hasUnsavedEdits: boolean;
   /** The key of the first file with the same list id, when this file is a further copy. */
   originalKey: ListKey | null;
 }

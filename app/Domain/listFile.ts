@@ -1,4 +1,4 @@
-import { parseFields, parseVersionedJson } from './jsonFile';
+import { parseVersionedJson } from './jsonFile';
 import {
   exceedsByteLimit,
   MAX_BYTES_PER_CODE_UNIT,
@@ -7,7 +7,7 @@ import {
 } from './limits';
 import type { ListFile, Task } from './list';
 import { ListFileError } from './listFileError';
-import { ListFileSchema } from './listFileSchema';
+import { parseListFields } from './listFileSchema';
 import { formatListText } from './listFileText';
 
 export { ListFileError };
@@ -44,26 +44,13 @@ function assertUniqueIds(tasks: Task[]): void {
   });
 }
 
-/** valibot's loose objects drop these unknown keys, which are harmless, along with `__proto__`. */
-const DROPPED_KEYS = ['constructor', 'prototype'];
-
-function restoreDroppedKeys(source: unknown, target: unknown): void {
-  if (source === target || !(typeof source === 'object' && typeof target === 'object')) return;
-  if (source === null || target === null) return;
-  for (const [key, value] of Object.entries(source)) {
-    if (Object.hasOwn(target, key)) restoreDroppedKeys(value, Reflect.get(target, key));
-    else if (key !== '__proto__') Reflect.set(target, key, value);
-  }
-}
-
 /** Throws a `ListFileError` when `text` is not a valid version 1 list. */
 export function parseListFile(text: string): ListFile {
   assertTextSize(text);
   const value = parseVersionedJson(text);
   assertTaskCount(value);
-  const list = parseFields(ListFileSchema, value);
+  const list = parseListFields(value);
   assertUniqueIds(list.tasks);
-  if (DROPPED_KEYS.some((key) => text.includes(`"${key}"`))) restoreDroppedKeys(value, list);
   sizeEstimates.set(list.tasks, text.length * MAX_BYTES_PER_CODE_UNIT);
   return list;
 }
@@ -100,7 +87,7 @@ function findEditedTasks(previousTasks: Task[], tasks: Task[]): Task[] {
 export function assertValidEdit(validTasks: Task[], list: ListFile): void {
   assertTaskCount(list);
   const editedPart = { ...list, tasks: findEditedTasks(validTasks, list.tasks) };
-  assertUniqueIds(parseFields(ListFileSchema, editedPart).tasks);
+  assertUniqueIds(parseListFields(editedPart).tasks);
 
   const addedSize = formatListText(editedPart).length * MAX_BYTES_PER_CODE_UNIT;
   let size = (sizeEstimates.get(validTasks) ?? Infinity) + addedSize;

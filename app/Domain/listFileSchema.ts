@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { isCalendarDate } from './calendarDate';
+import { isJsonObject } from './jsonEquality';
+import { parseFields } from './jsonFile';
 import { isNotesTooLong } from './limits';
 import { LIST_FORMAT_VERSION, type ListFile, TASK_REPEATS, TIMER_MODES } from './list';
 import { findTitleProblem, MAX_TITLE_LENGTH } from './title';
@@ -35,7 +37,7 @@ export const InstantSchema = v.custom<string>(isInstant);
 
 const TimeEntriesSchema = v.optional(
   v.array(
-    v.looseObject({
+    v.object({
       startedAt: InstantSchema,
       seconds: v.custom<number>((value) => Number.isSafeInteger(value) && Number(value) >= 0),
       mode: v.picklist(TIMER_MODES),
@@ -44,7 +46,7 @@ const TimeEntriesSchema = v.optional(
   () => [],
 );
 
-const SubtaskSchema = v.looseObject({
+const SubtaskSchema = v.object({
   id: IdSchema,
   title: v.optional(v.string(), ''),
   done: FlagSchema,
@@ -52,7 +54,7 @@ const SubtaskSchema = v.looseObject({
   timeEntries: TimeEntriesSchema,
 });
 
-const TaskSchema = v.looseObject({
+const TaskSchema = v.object({
   id: IdSchema,
   title: v.custom<string>(isTitle),
   done: FlagSchema,
@@ -72,7 +74,7 @@ const TaskSchema = v.looseObject({
   recurrenceStartDate: v.optional(v.custom<string>(isDate)),
 });
 
-export const ListFileSchema: v.GenericSchema<unknown, ListFile> = v.looseObject({
+const ListFileSchema: v.GenericSchema<unknown, ListFile> = v.object({
   formatVersion: v.literal(LIST_FORMAT_VERSION),
   id: IdSchema,
   name: v.optional(v.string(), ''),
@@ -82,3 +84,24 @@ export const ListFileSchema: v.GenericSchema<unknown, ListFile> = v.looseObject(
   updatedAt: InstantSchema,
   tasks: v.optional(v.array(TaskSchema), () => []),
 });
+
+// v.looseObject is slower on an interpreter, and drops the keys `constructor` and `prototype`.
+function copyUnknownKeys(input: unknown, output: unknown): void {
+  if (Array.isArray(input) && Array.isArray(output)) {
+    for (let index = 0; index < input.length; index += 1)
+      copyUnknownKeys(input[index], output[index]);
+  } else if (isJsonObject(input) && isJsonObject(output)) {
+    for (const key in input) {
+      if (input[key] === output[key] || key === '__proto__') continue;
+      if (Object.hasOwn(output, key)) copyUnknownKeys(input[key], output[key]);
+      else output[key] = input[key];
+    }
+  }
+}
+
+/** Returns `value` with its defaults and its unknown keys, or throws a `ListFileError`. */
+export function parseListFields(value: unknown): ListFile {
+  const list = parseFields(ListFileSchema, value);
+  copyUnknownKeys(value, list);
+  return list;
+}

@@ -81,6 +81,20 @@ it('keeps an edit, and the file, when the file becomes unreadable before the wri
   expect(await relaunchedApp.readTitles(relaunchedApp.getKey(PATH))).toEqual(['Measure', 'Paint']);
 });
 
+it('keeps unknown keys in an edit that is written after a relaunch', async () => {
+  const app = await createListHarness({
+    files: { [PATH]: validText.replace('"title"', '"label": "red", "title"') },
+  });
+  await app.addTask(app.getKey(PATH), 'Paint');
+  app.files.behavior.isUnreachable = true;
+  await app.documents.flushPendingWrites();
+
+  app.files.behavior.isUnreachable = false;
+  await app.relaunch();
+
+  expect(app.getSavedList(PATH).tasks).toMatchObject([{ label: 'red' }, { title: 'Paint' }]);
+});
+
 it('drops the content from state when the last screen closes the list', async () => {
   const app = await createListHarness({ files: { [PATH]: validText } });
   const closeList = app.documents.openList(app.getKey(PATH));

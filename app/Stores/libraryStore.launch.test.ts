@@ -1,3 +1,4 @@
+import { createFakeFileStore } from '../../dev/fakeFileStore';
 import { createListHarness, launchListStores } from '../../tests/support/createListHarness';
 import { createList, createTask } from '../../tests/support/listFixtures';
 
@@ -108,6 +109,17 @@ describe('the last list', () => {
     await library.loadLastList();
 
     expect(library.getState().entries).toMatchObject([{ path: PATH, isLocked: true }]);
+  });
+
+  it("resolves after the app directory's absolute path has changed", async () => {
+    const firstApp = await launchWithLastList();
+    const movedFiles = createFakeFileStore({ rootName: 'new-container' });
+    movedFiles.putFile(`Home/${PATH}`, firstApp.files.getFileText(`Home/${PATH}`));
+
+    firstApp.storage.openLocation = () => movedFiles;
+    const app = await firstApp.relaunch();
+
+    expect(await app.library.loadLastList()).toBe(app.getKey(`Home/${PATH}`));
   });
 
   it('follows a move made in the app', async () => {

@@ -123,6 +123,18 @@ describe('a list deleted outside the app', () => {
   });
 });
 
+it('adds new lists and removes none when one directory cannot be listed', async () => {
+  const app = await createListHarness({ files: { [`Home/${PATH}`]: createList() } });
+  const { listDirectory } = app.files;
+  app.files.listDirectory = (path) => listDirectory(path === 'Home' ? 'Absent' : path);
+
+  app.putList('Trip.sheaf', createList());
+  await app.library.refreshLibrary();
+
+  expect(app.library.getState().status).toBe('unavailable');
+  expect(app.getEntryPaths()).toEqual([`Home/${PATH}`, 'Trip.sheaf']);
+});
+
 describe('an unreachable location', () => {
   async function editOffline() {
     const onlineApp = (await openKitchen()).app;
@@ -134,12 +146,12 @@ describe('an unreachable location', () => {
     return app;
   }
 
-  it('shows its local copies, with an edit marked as unsaved', async () => {
+  it('shows its local copies, with their edits', async () => {
     const { library } = await editOffline();
 
     expect(library.getState()).toMatchObject({
       status: 'unavailable',
-      entries: [{ status: 'ready', hasUnsavedEdits: true, summary: { taskCount: 2 } }],
+      entries: [{ status: 'ready', summary: { taskCount: 2 } }],
     });
   });
 

@@ -15,7 +15,7 @@ export interface LibraryState {
   entries: ListEntry[];
 }
 
-type ProgressListener = (completedCount: number, totalCount: number) => void;
+export type ProgressListener = (completedCount: number, totalCount: number) => void;
 
 export interface SwitchOptions {
   shouldMoveLists: boolean;

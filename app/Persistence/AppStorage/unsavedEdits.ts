@@ -1,12 +1,12 @@
 import { formatVersionedJson, parseFields, parseVersionedJson } from '@Domain/jsonFile';
 import type { ListFile } from '@Domain/list';
-import { ListFileSchema } from '@Domain/listFileSchema';
+import { parseListFields } from '@Domain/listFileSchema';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createSerialQueue } from '../serialQueue';
 import type { PrivateDirectory } from './privateDirectory';
 
-export interface UnsavedEdit {
+interface UnsavedEdit {
   path: string;
   baseList: ListFile;
   localList: ListFile;
@@ -26,11 +26,12 @@ const EXTENSION = '.json';
 /** Stored in place of an `attemptedList` that is the `localList`, as it is before most writes. */
 const SAME_AS_LOCAL = 'localList';
 
+const ListSchema = v.pipe(v.unknown(), v.transform(parseListFields));
 const UnsavedEditSchema = v.object({
   path: v.string(),
-  baseList: ListFileSchema,
-  localList: ListFileSchema,
-  attemptedList: v.nullable(v.union([v.literal(SAME_AS_LOCAL), ListFileSchema])),
+  baseList: ListSchema,
+  localList: ListSchema,
+  attemptedList: v.nullable(v.union([v.literal(SAME_AS_LOCAL), ListSchema])),
 });
 
 function parseEdit(text: string): UnsavedEdit {

@@ -1,5 +1,6 @@
 import type { ListFile, ListKey } from '@Domain/list';
 import { ListFileError } from '@Domain/listFileError';
+import { toError } from '../toError';
 import { syncList } from './listSync';
 import { encodeList, untrackList } from './listTracking';
 import { readFileBytes } from './locationFiles';
@@ -9,7 +10,6 @@ import {
   type LocationSession,
   notifyListChange,
   runPinned,
-  toError,
 } from './locationSession';
 import { loadUnsavedEdits } from './sessionStorage';
 import {
@@ -32,9 +32,9 @@ export async function syncOrLocateList(
 }
 
 function loadDocument(session: LocationSession, tracked: TrackedList): Promise<void> {
-  tracked.pendingLoad ??= syncOrLocateList(session, tracked).then(() => {
+  tracked.pendingLoad ??= runPinned(session, tracked, async () => {
+    await syncOrLocateList(session, tracked);
     tracked.pendingLoad = null;
-    notifyListChange(session, tracked);
   });
   return tracked.pendingLoad;
 }

@@ -19,10 +19,9 @@ export function deleteList(session: LocationSession, listKey: ListKey): Promise<
     const taskCount = tracked.error instanceof ListFileError ? null : details.taskCount;
     await deletedLists.addList({ ...details, taskCount }, await readFileBytes(files, tracked.path));
     await files.deleteFile(tracked.path);
-    if (tracked.document !== null && hasUnsavedEdits(tracked)) {
-      await deletedLists.addList(details, encodeList(tracked.document.localList));
-    }
+    const unsavedList = hasUnsavedEdits(tracked) ? tracked.document?.localList : undefined;
     untrackList(session, tracked);
+    if (unsavedList) await deletedLists.addList(details, encodeList(unsavedList));
     await storeUnsavedEdit(session, tracked);
     await deleteLocalCopy(session, tracked);
   });

@@ -1,10 +1,11 @@
 import type { ListKey } from '@Domain/list';
 import { getBaseName, getParentPath, joinPath } from '@Domain/path';
+import { toError } from '../toError';
 import { syncOrLocateList } from './listAccess';
 import { editList, saveList } from './listEditing';
 import { setListPath } from './listTracking';
 import { buildListPath, createPathAllocator } from './locationFiles';
-import { getTrackedList, type LocationSession, toError } from './locationSession';
+import { getTrackedList, type LocationSession } from './locationSession';
 import { getEntryStatus } from './sessionState';
 import { runLibraryOperation } from './sessionStorage';
 import { hasErrorCode, type TrackedList } from './trackedList';

@@ -3,9 +3,10 @@ import type { ListFile } from '@Domain/list';
 import { ListFileError, parseListFile } from '@Domain/listFile';
 import { formatListText } from '@Domain/listFileText';
 import { FileStoreError } from '@Services/Storage/fileStore';
+import { toError } from '../toError';
 import { finishAttemptedWrite, writeDocument } from './listWrite';
 import { createPathAllocator, getFileStamp, getReadableEntry } from './locationFiles';
-import { addParentDirectories, type LocationSession, runPinned, toError } from './locationSession';
+import { addParentDirectories, type LocationSession, runPinned } from './locationSession';
 import { loadIndex, storeUnsavedEdit } from './sessionStorage';
 import {
   createDocument,

@@ -2,40 +2,13 @@ import {
   findUniqueName,
   foldName,
   getListFileStem,
-  isListFileName,
   LIST_FILE_EXTENSION,
   toSafeName,
 } from '@Domain/fileName';
-import { assertDirectoryDepth, MAX_DIRECTORY_DEPTH, MAX_LIST_BYTES } from '@Domain/limits';
+import { assertDirectoryDepth, MAX_LIST_BYTES } from '@Domain/limits';
 import { ListFileError } from '@Domain/listFileError';
-import { getParentPath, getPathDepth, joinPath, ROOT_PATH, splitPath } from '@Domain/path';
+import { getParentPath, getPathDepth, joinPath, splitPath } from '@Domain/path';
 import { type FileEntry, type FileStore, FileStoreError } from '@Services/Storage/fileStore';
-
-interface DirectoryTree {
-  directoryPaths: string[];
-  listFilesByPath: Map<string, FileEntry>;
-}
-
-/** Lists every directory and list file, except hidden ones. Rejects if any listing fails. */
-export async function readDirectoryTree(files: FileStore): Promise<DirectoryTree> {
-  const tree: DirectoryTree = { directoryPaths: [], listFilesByPath: new Map() };
-
-  async function visitDirectory(directoryPath: string): Promise<void> {
-    for (const entry of await files.listDirectory(directoryPath)) {
-      if (entry.name.startsWith('.')) continue;
-      const path = joinPath(directoryPath, entry.name);
-      if (entry.kind === 'file') {
-        if (isListFileName(entry.name)) tree.listFilesByPath.set(path, entry);
-      } else if (getPathDepth(path) <= MAX_DIRECTORY_DEPTH) {
-        tree.directoryPaths.push(path);
-        await visitDirectory(path);
-      }
-    }
-  }
-
-  await visitDirectory(ROOT_PATH);
-  return tree;
-}
 
 /** Returns a value that changes with the file, or null when only reading the file can tell. */
 export function getFileStamp({ size, modifiedAt, isDownloaded }: FileEntry): string | null {

@@ -108,6 +108,7 @@ export function deleteCopiedLists(
     const vacatedPaths = lists.flatMap(({ isRemoved, path }) =>
       isRemoved ? getAncestorPaths(path) : [],
     );
+    // The same holds for an empty directory that cannot be deleted.
     await Promise.allSettled([deleteEmptyDirectories(session, [...new Set(vacatedPaths)])]);
     return skippedNames;
   });

@@ -1,9 +1,10 @@
 import { getBaseName } from '@Domain/path';
 import type { FileEntry } from '@Services/Storage/fileStore';
+import { readDirectoryTree } from './directoryTree';
 import { recreateList, syncList } from './listSync';
 import { deleteLocalCopy, getDeletedListDetails, setListPath, untrackList } from './listTracking';
-import { getFileStamp, readDirectoryTree } from './locationFiles';
-import { type LocationSession, toError } from './locationSession';
+import { getFileStamp } from './locationFiles';
+import type { LocationSession } from './locationSession';
 import { getLockedListIds } from './sessionState';
 import { runLibraryOperation } from './sessionStorage';
 import {
@@ -84,39 +85,32 @@ async function removeDeletedList(
   await deleteLocalCopy(session, tracked);
 }
 
-async function scanFiles(session: LocationSession): Promise<void> {
-  const { directoryPaths, listFilesByPath } = await readDirectoryTree(session.files);
+async function runScan(session: LocationSession): Promise<void> {
+  session.queuedScan = null;
+  const { directoryPaths, listFilesByPath, error } = await readDirectoryTree(session.files);
   const missingLists = await syncKnownLists(session, listFilesByPath);
   const newListsById = await readNewFiles(session, listFilesByPath.keys());
   const lockedListIds = getLockedListIds(session);
 
-  session.directoryPaths = new Set(directoryPaths);
+  if (error === null) session.directoryPaths.clear();
+  for (const path of directoryPaths) session.directoryPaths.add(path);
   for (const tracked of missingLists) {
     const listId = getFileListId(tracked);
     const movedFile = listId && takeMovedFile(tracked, newListsById.get(listId) ?? []);
-    if (movedFile) await followMove(session, tracked, movedFile.path);
-    else if (hasUnsavedEdits(tracked)) await recreateList(session, tracked);
-    else
+    if (movedFile) {
+      await followMove(session, tracked, movedFile.path);
+    } else if (hasUnsavedEdits(tracked)) {
+      await (error === null ? recreateList(session, tracked) : syncList(session, tracked));
+    } else if (error === null) {
+      // Only a complete listing shows that a file is gone.
       await removeDeletedList(session, tracked, lockedListIds).catch(
         session.listener.onBackupError,
       );
+    }
   }
   for (const tracked of [...newListsById.values()].flat()) session.lists.set(tracked.key, tracked);
-}
-
-async function runScan(session: LocationSession): Promise<void> {
-  session.queuedScan = null;
-  try {
-    await scanFiles(session);
-    session.status = 'ready';
-    session.error = null;
-  } catch (error) {
-    // A failed listing says nothing about the files, so every known list stays.
-    session.status = 'unavailable';
-    session.error = toError(error);
-    const unsavedLists = [...session.lists.values()].filter(hasUnsavedEdits);
-    await Promise.all(unsavedLists.map((tracked) => syncList(session, tracked)));
-  }
+  session.status = error === null ? 'ready' : 'unavailable';
+  session.error = error;
 }
 
 /** Brings the session up to date with the location, and retries every unsaved edit. */

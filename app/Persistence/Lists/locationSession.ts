@@ -104,10 +104,6 @@ export async function runPinned<Result>(
   }
 }
 
-export function toError(thrownValue: unknown): Error {
-  return thrownValue instanceof Error ? thrownValue : new Error(String(thrownValue));
-}
-
 export function addParentDirectories(session: LocationSession, path: string): void {
   for (const ancestorPath of getAncestorPaths(path)) session.directoryPaths.add(ancestorPath);
 }

@@ -74,7 +74,6 @@ function buildEntry(tracked: TrackedList, lockedListIds: ReadonlySet<string>): L
     status,
     summary: status === 'unreadable' ? null : visibleSummary,
     error: status === 'unreadable' ? error : null,
-    hasUnsavedEdits: hasUnsavedEdits(tracked) && (error !== null || document?.remoteList !== null),
     originalKey: null,
   };
 }
