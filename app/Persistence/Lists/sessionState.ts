@@ -61,7 +61,7 @@ export function getEntryStatus(tracked: TrackedList): ListEntry['status'] {
 }
 
 function buildEntry(tracked: TrackedList, lockedListIds: ReadonlySet<string>): ListEntry {
-  const { key, path, document, error } = tracked;
+  const { key, path, error } = tracked;
   const status = getEntryStatus(tracked);
   const summary = getCurrentSummary(tracked);
   const isLocked = summary !== null && lockedListIds.has(summary.id);
