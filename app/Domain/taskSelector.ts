@@ -5,7 +5,7 @@ import type { TaskComparator } from './taskSort';
 /** Past this many changed tasks, sorting again is cheaper than patching. */
 const MAX_PATCHED_TASK_COUNT = 32;
 
-type TaskSelector = (tasks: readonly Task[]) => readonly Task[];
+type TaskSelector = (tasks: readonly Task[]) => Task[];
 
 /** Binary search. Returns null on a tie, which only a stable sort of the source array resolves. */
 function findInsertionIndex(
@@ -27,10 +27,10 @@ function findInsertionIndex(
 
 /** Returns null when the change needs a full sort. */
 function patchSortedTasks(
-  sortedTasks: readonly Task[],
+  sortedTasks: Task[],
   { removedTasks, addedTasks }: ChangedRange,
   compare: TaskComparator,
-): readonly Task[] | null {
+): Task[] | null {
   const changeCount = removedTasks.length + addedTasks.length;
   if (changeCount === 0) return sortedTasks;
   if (changeCount > MAX_PATCHED_TASK_COUNT) return null;
@@ -55,7 +55,7 @@ export function createTaskSelector(
   compare: TaskComparator,
 ): TaskSelector {
   let previousTasks: readonly Task[] = [];
-  let sortedTasks: readonly Task[] = [];
+  let sortedTasks: Task[] = [];
 
   return (tasks) => {
     if (tasks === previousTasks) return sortedTasks;

@@ -1,4 +1,5 @@
 import {
+  dragFirstRow,
   getRowTitles,
   renderListDetail,
   runAccessibilityAction,
@@ -32,6 +33,23 @@ it('returns to the manual order for reordering', async () => {
   const { pressMenuRow } = await renderSortedByTitle();
 
   await pressMenuRow('Reorder tasks');
+
+  expect(getRowTitles()).toEqual(['Sand', 'Fill', 'Prime', 'Paint', 'Clean']);
+});
+
+it('moves a dragged row', async () => {
+  await renderListDetail({ tasks });
+
+  await dragFirstRow(2);
+
+  expect(getRowTitles()).toEqual(['Fill', 'Prime', 'Sand', 'Paint', 'Clean']);
+});
+
+it('offers the unchanged manual order after a drag in a sorted list', async () => {
+  const { pressButton } = await renderSortedByTitle();
+  await dragFirstRow(2);
+
+  await pressButton('Use my order');
 
   expect(getRowTitles()).toEqual(['Sand', 'Fill', 'Prime', 'Paint', 'Clean']);
 });

@@ -8,6 +8,8 @@ import { createList } from './listFixtures';
 import { advanceTime, renderApp, type RenderOptions, triggerEvent } from './renderApp';
 
 const LIST_PATH = 'Kitchen.sheaf';
+/** The height that the FlashList mock measures for every row. */
+const ROW_HEIGHT = 56;
 const GRID_LAYOUT = { x: 0, y: 0, width: 358, height: 600 };
 
 /** The position of each pane's first card within GRID_LAYOUT. */
@@ -67,13 +69,15 @@ function findAncestor(element: ReactTestInstance, isMatch: (node: ReactTestInsta
   return node;
 }
 
+function getCell(checkbox: ReactTestInstance) {
+  return findAncestor(checkbox, (node) => 'index' in node.props);
+}
+
 /** Returns the titles from top to bottom. FlashList's tree order is its recycling order. */
 export function getRowTitles() {
-  const getRowIndex = (checkbox: ReactTestInstance) =>
-    findAncestor(checkbox, (node) => 'index' in node.props).props.index;
   return screen
     .queryAllByRole('checkbox')
-    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
+    .sort((first, second) => getCell(first).props.index - getCell(second).props.index)
     .map((checkbox) => checkbox.props.accessibilityLabel);
 }
 
@@ -92,6 +96,13 @@ function firePan(element: ReactTestInstance, start: object, end: object) {
 export async function swipeTask(title: string, translationX: number) {
   await firePan(screen.getByRole('checkbox', { name: title }), {}, { translationX });
   await advanceTime(300);
+}
+
+/** Holds the first row of the list view and releases it `rowCount` rows lower. */
+export function dragFirstRow(rowCount: number) {
+  const translationY = rowCount * ROW_HEIGHT;
+  const cell = getCell(screen.getAllByRole('checkbox')[0]);
+  return firePan(cell, { x: 100, y: 20 }, { x: 100, y: 20 + translationY, translationY });
 }
 
 /** Holds the first card of `sourcePane` and releases it over `targetPane`. */

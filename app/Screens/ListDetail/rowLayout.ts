@@ -1,10 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 
-/** Lets a row that is added above the first visible one move the content, so that it shows. */
-export const NO_SCROLL_ANCHORING = { disabled: true };
-
 /** Coordinates are relative to the list's viewport. */
-export interface RowLayout {
+interface RowLayout {
   index: number;
   top: number;
   width: number;

@@ -36,7 +36,7 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
   const [isReordering, setIsReordering] = useState(false);
   const [menuTaskId, setMenuTaskId] = useState<string | null>(null);
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(null);
-  const { displayedTasks, doneOverrides, delayRowMove } = useDelayedRowMove(list.tasks);
+  const { displayedTasks, toggledTasks, delayRowMove } = useDelayedRowMove(list.tasks);
   const actions = useTaskActions({
     listKey,
     delayRowMove,
@@ -44,7 +44,7 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
     requestScroll: setScrollRequest,
   });
   const menuTask = menuTaskId === null ? undefined : findTask(list, menuTaskId);
-  const taskViewProps = { tasks: displayedTasks, doneOverrides, scrollRequest, actions };
+  const taskViewProps = { tasks: displayedTasks, toggledTasks, scrollRequest, actions };
 
   useFocusEffect(
     useCallback(() => {

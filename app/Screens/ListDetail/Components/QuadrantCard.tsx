@@ -14,14 +14,12 @@ import { PANE_MAX_FONT_SCALE } from '../quadrantStyles';
 
 interface QuadrantCardProps {
   task: Task;
-  isDone: boolean;
   isLifted?: boolean;
   actions: TaskActions;
 }
 
 export const QuadrantCard = memo(function QuadrantCard({
   task,
-  isDone,
   isLifted,
   actions,
 }: QuadrantCardProps): ReactElement {
@@ -41,9 +39,9 @@ export const QuadrantCard = memo(function QuadrantCard({
     <View style={[styles.card, { backgroundColor }]}>
       <Checkbox
         label={task.title}
-        isChecked={isDone}
+        isChecked={task.done}
         size={19}
-        onChange={(isChecked) => actions.toggleTask(task.id, isChecked)}
+        onChange={(isDone) => actions.toggleTask(task, isDone)}
         style={styles.checkbox}
       />
       <Touchable
@@ -54,7 +52,7 @@ export const QuadrantCard = memo(function QuadrantCard({
       >
         <AppText
           variant="label"
-          isSecondary={isDone}
+          isSecondary={task.done}
           numberOfLines={3}
           maxFontSizeMultiplier={PANE_MAX_FONT_SCALE}
         >

@@ -1,14 +1,17 @@
 import { CARD_GAP, RADIUS, SCREEN_MARGIN } from '@Constants/layout';
-import type { Quadrant } from '@Domain/quadrant';
+import { getQuadrant, type Quadrant } from '@Domain/quadrant';
+import type { TaskSort } from '@Domain/taskSort';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { type CardLayout, type Point, useCardDrag } from '../hooks/useCardDrag';
+import type { TaskViewProps } from '../taskViewProps';
 import { LiftedCard } from './LiftedCard';
 import { QuadrantCard } from './QuadrantCard';
-import { type QuadrantContent, QuadrantPane, type QuadrantPaneHandle } from './QuadrantPane';
+import { QuadrantPane, type QuadrantPaneHandle } from './QuadrantPane';
 
 const GRID_ROWS = [
   ['urgentImportant', 'important'],
@@ -40,9 +43,10 @@ function findDropTarget(point: Point, gridSize: Size): Quadrant | null {
   return point.y < 0 ? null : findPane(point, gridSize).quadrant;
 }
 
-export function QuadrantGrid(content: QuadrantContent): ReactElement {
-  const { actions } = content;
-  const marginBottom = useBottomPadding();
+export function QuadrantGrid(paneProps: TaskViewProps & { sort: TaskSort }): ReactElement {
+  const { actions } = paneProps;
+  // A new task appears in a bottom pane, so the grid stays above the keyboard.
+  const marginBottom = Math.max(useBottomPadding(), useKeyboardHeight() + CARD_GAP);
   const [gridSize, setGridSize] = useState<Size>({ width: 0, height: 0 });
   const panes = useRef(new Map<Quadrant, QuadrantPaneHandle | null>());
 
@@ -81,9 +85,13 @@ export function QuadrantGrid(content: QuadrantContent): ReactElement {
                   panes.current.set(quadrant, pane);
                 }}
                 quadrant={quadrant}
-                draggedTaskId={draggedCard?.task.id}
+                draggedTaskId={
+                  draggedCard && getQuadrant(draggedCard.task) === quadrant
+                    ? draggedCard.task.id
+                    : null
+                }
                 targetQuadrant={targetQuadrant}
-                {...content}
+                {...paneProps}
               />
             ))}
           </View>
@@ -95,7 +103,7 @@ export function QuadrantGrid(content: QuadrantContent): ReactElement {
             borderRadius={RADIUS.tile}
             rotationDegrees={-4}
           >
-            <QuadrantCard task={draggedCard.task} isDone={false} isLifted actions={actions} />
+            <QuadrantCard task={draggedCard.task} isLifted actions={actions} />
           </LiftedCard>
         )}
       </View>

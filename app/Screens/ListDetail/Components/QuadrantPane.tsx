@@ -6,18 +6,16 @@ import { TASK_COMPARATORS, type TaskSort } from '@Domain/taskSort';
 import { getText } from '@Locales/getText';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { CardLayout } from '../hooks/useCardDrag';
-import type { DoneOverrides } from '../hooks/useDelayedRowMove';
-import { type ScrollRequest, useScrollToTask } from '../hooks/useScrollToTask';
+import { useScrollToTask } from '../hooks/useScrollToTask';
 import { useSelectedTasks } from '../hooks/useSelectedTasks';
-import type { TaskActions } from '../hooks/useTaskActions';
 import { QUADRANT_STYLES } from '../quadrantStyles';
-import { findRowAt, NO_SCROLL_ANCHORING } from '../rowLayout';
+import { findRowAt } from '../rowLayout';
+import { FLASH_LIST_PROPS, type TaskViewProps } from '../taskViewProps';
 import { QuadrantCard } from './QuadrantCard';
 import { EmptyPaneHint, PaneHeader } from './QuadrantPaneLabels';
-import { SlidingCell } from './SlidingCell';
 
 const PANE_PADDING = 8;
 const CARD_SPACING = 6;
@@ -31,18 +29,12 @@ export interface QuadrantPaneHandle {
   findCard: (y: number) => CardLayout | null;
 }
 
-export interface QuadrantContent {
-  tasks: readonly Task[];
-  doneOverrides: DoneOverrides;
+interface QuadrantPaneProps extends TaskViewProps {
   sort: TaskSort;
-  scrollRequest: ScrollRequest | null;
-  actions: TaskActions;
-}
-
-interface QuadrantPaneProps extends QuadrantContent {
   ref: Ref<QuadrantPaneHandle>;
   quadrant: Quadrant;
-  draggedTaskId: string | undefined;
+  /** Null unless one of this pane's own cards is being dragged. */
+  draggedTaskId: string | null;
   targetQuadrant: DerivedValue<Quadrant | null>;
 }
 
@@ -50,7 +42,7 @@ export function QuadrantPane({
   ref,
   quadrant,
   tasks,
-  doneOverrides,
+  toggledTasks,
   sort,
   scrollRequest,
   actions,
@@ -64,7 +56,7 @@ export function QuadrantPane({
     (task: Task) => !task.done && getQuadrant(task) === quadrant,
     [quadrant],
   );
-  const paneTasks = useSelectedTasks(tasks, isInPane, TASK_COMPARATORS[sort]);
+  const paneTasks = useSelectedTasks(tasks, toggledTasks, isInPane, TASK_COMPARATORS[sort]);
   useScrollToTask(listRef, paneTasks, scrollRequest);
 
   useImperativeHandle(ref, () => ({
@@ -77,6 +69,15 @@ export function QuadrantPane({
       return { task, left: PANE_PADDING, top, width, height: row.height - CARD_SPACING };
     },
   }));
+
+  const renderCard = useCallback(
+    ({ item: task }: { item: Task }) => (
+      <View style={[styles.cell, task.id === draggedTaskId && styles.dragged]}>
+        <QuadrantCard task={task} actions={actions} />
+      </View>
+    ),
+    [draggedTaskId, actions],
+  );
 
   const highlightStyle = useAnimatedStyle(() => ({
     opacity: withTiming(targetQuadrant.get() === quadrant ? 1 : 0, { duration: DURATION_MS.short }),
@@ -97,23 +98,12 @@ export function QuadrantPane({
       >
         {paneTasks.length === 0 && <EmptyPaneHint quadrant={quadrant} color={foreground} />}
         <FlashList
+          {...FLASH_LIST_PROPS}
           ref={listRef}
           data={paneTasks}
-          renderItem={({ item: task }) => (
-            <View style={[styles.cell, task.id === draggedTaskId && styles.dragged]}>
-              <QuadrantCard
-                task={task}
-                isDone={doneOverrides.get(task.id) ?? false}
-                actions={actions}
-              />
-            </View>
-          )}
+          renderItem={renderCard}
           keyExtractor={getTaskKey}
-          CellRendererComponent={SlidingCell}
           drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={() => Keyboard.dismiss()}
         />
       </View>
       <Animated.View style={[styles.highlight, { borderColor: foreground }, highlightStyle]} />

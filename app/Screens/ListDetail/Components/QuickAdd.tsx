@@ -43,11 +43,9 @@ export const QuickAdd = memo(function QuickAdd({
 
   const { text, errorText, submitText, inputProps } = useQuickAddInput({
     initialText,
-    onSubmit: (title) => {
-      onAdd(findDate(title) ?? { title });
-      setRemovedPhrase(null);
-    },
+    onSubmit: (title) => onAdd(findDate(title) ?? { title }),
   });
+  if (text === '' && removedPhrase !== null) setRemovedPhrase(null);
   const date = errorText === null ? findDate(text) : null;
 
   useEffect(() => {

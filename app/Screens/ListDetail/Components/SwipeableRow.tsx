@@ -48,6 +48,8 @@ export function SwipeableRow({
   const { playLightImpact } = useServices().haptics;
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
+  // A cell that is recycled during a swipe must not apply that swipe to its new task.
+  const swipedKey = useSharedValue<string | null>(null);
   // Most rows are never swiped, so the backgrounds mount only during a swipe.
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -63,16 +65,18 @@ export function SwipeableRow({
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
+      swipedKey.set(resetKey);
       scheduleOnRN(setIsSwiping, true);
     })
     .onUpdate(({ translationX }) => {
+      if (swipedKey.get() !== resetKey) return;
       if (isPastThreshold(translationX) !== isPastThreshold(offset.get())) {
         scheduleOnRN(playLightImpact);
       }
       offset.set(translationX);
     })
-    .onEnd(({ translationX }, isCompleted) => {
-      const direction = isCompleted && isPastThreshold(translationX) ? Math.sign(translationX) : 0;
+    .onEnd((_event, isCompleted) => {
+      const direction = isCompleted && isPastThreshold(offset.get()) ? Math.sign(offset.get()) : 0;
       offset.set(
         withTiming(direction * width, { duration: DURATION_MS.short }, () => {
           scheduleOnRN(finishSwipe, direction);

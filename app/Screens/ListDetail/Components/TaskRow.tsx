@@ -16,8 +16,6 @@ import { SwipeableRow } from './SwipeableRow';
 
 interface TaskRowProps {
   task: Task;
-  /** Differs from `task.done` between a toggle and the row's move. */
-  isDone: boolean;
   isDragged: boolean;
   isReorderable: boolean;
   hasMoveButton: boolean;
@@ -26,15 +24,14 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRow({
   task,
-  isDone,
   isDragged,
   isReorderable,
   hasMoveButton,
   actions,
 }: TaskRowProps): ReactElement {
-  const toggleLabel = getText(isDone ? 'listDetail.task.reopen' : 'common.done');
+  const toggleLabel = getText(task.done ? 'listDetail.task.reopen' : 'common.done');
   const deleteLabel = getText('common.delete');
-  const invertDone = (): void => actions.setTaskDone(task.id, !isDone);
+  const invertDone = (): void => actions.setTaskDone(task.id, !task.done);
   const deleteTask = (): void => actions.deleteTask(task.id);
   const accessibilityActionProps = getAccessibilityActionProps([
     { name: 'toggle', label: toggleLabel, onActivate: invertDone },
@@ -49,19 +46,19 @@ export const TaskRow = memo(function TaskRow({
   return (
     <View style={[styles.row, isDragged && styles.dragged]}>
       <SwipeableRow
-        resetKey={`${task.id}:${isDone}`}
+        resetKey={`${task.id}:${task.done}`}
         rightSwipe={{
           label: toggleLabel,
-          icon: isDone ? Undo2 : Check,
-          hueId: isDone ? 'blue' : 'green',
+          icon: task.done ? Undo2 : Check,
+          hueId: task.done ? 'blue' : 'green',
           onCommit: invertDone,
         }}
         leftSwipe={{ label: deleteLabel, icon: Trash, hueId: 'rose', onCommit: deleteTask }}
       >
         <TaskCard
-          task={{ ...task, done: isDone }}
+          task={task}
           onPress={() => actions.openTask(task.id)}
-          onToggle={(isChecked) => actions.toggleTask(task.id, isChecked)}
+          onToggle={(isDone) => actions.toggleTask(task, isDone)}
           trailing={
             hasMoveButton && (
               <IconButton

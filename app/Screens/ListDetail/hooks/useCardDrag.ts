@@ -1,14 +1,14 @@
 import { useServices } from '@Contexts/ServicesContext';
 import type { Task } from '@Domain/list';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-export const LONG_PRESS_MS = 300;
+export const LONG_PRESS_MS = 400;
 /** A release closer than this to the grab point is a long press, not a drag. */
-const MIN_DRAG_DISTANCE = 12;
+export const MIN_DRAG_DISTANCE = 12;
 
 export interface Point {
   x: number;
@@ -45,29 +45,28 @@ export interface CardDrag {
 export function useCardDrag({ findCard, onDrop, onLongPress }: CardDragOptions): CardDrag {
   const { haptics } = useServices();
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
+  const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const hasMoved = useSharedValue(false);
   const [draggedCard, setDraggedCard] = useState<DraggedCard | null>(null);
-  // The release can arrive before `draggedCard` has rendered.
-  const liftedCard = useRef<DraggedCard | null>(null);
+
+  function grabCard(grabPoint: Point): DraggedCard | null {
+    const card = findCard(grabPoint);
+    return card && { ...card, grabPoint };
+  }
 
   function liftCard(grabPoint: Point): void {
-    const card = findCard(grabPoint);
+    const card = grabCard(grabPoint);
     if (!card) return;
-    liftedCard.current = { ...card, grabPoint };
-    setDraggedCard(liftedCard.current);
+    setDraggedCard(card);
     haptics.playLightImpact();
     Keyboard.dismiss();
   }
 
-  function cancelDrag(): void {
-    liftedCard.current = null;
+  function releaseCard(grabPoint: Point, releasePoint: Point, isDrop: boolean): void {
+    // The release can arrive before `draggedCard` has rendered.
+    const card = draggedCard ?? grabCard(grabPoint);
     setDraggedCard(null);
-  }
-
-  function releaseCard(releasePoint: Point, isDrop: boolean): void {
-    const card = liftedCard.current;
     if (!card) return;
-    cancelDrag();
     if (!isDrop) {
       onLongPress(card.task.id);
       return;
@@ -80,6 +79,7 @@ export function useCardDrag({ findCard, onDrop, onLongPress }: CardDragOptions):
     .activateAfterLongPress(LONG_PRESS_MS)
     .maxPointers(1)
     .onStart(({ x, y }) => {
+      startPoint.set({ x, y });
       pointer.set({ x, y });
       hasMoved.set(false);
       scheduleOnRN(liftCard, { x, y });
@@ -89,8 +89,8 @@ export function useCardDrag({ findCard, onDrop, onLongPress }: CardDragOptions):
       if (Math.hypot(translationX, translationY) >= MIN_DRAG_DISTANCE) hasMoved.set(true);
     })
     .onEnd(({ x, y }, isCompleted) => {
-      if (isCompleted) scheduleOnRN(releaseCard, { x, y }, hasMoved.get());
-      else scheduleOnRN(cancelDrag);
+      if (isCompleted) scheduleOnRN(releaseCard, startPoint.get(), { x, y }, hasMoved.get());
+      else scheduleOnRN(setDraggedCard, null);
     });
 
   return { gesture, pointer, draggedCard };

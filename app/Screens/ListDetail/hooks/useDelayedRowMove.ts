@@ -2,34 +2,31 @@ import type { Task } from '@Domain/list';
 import { useCallback, useEffect, useState } from 'react';
 
 const ROW_MOVE_DELAY_MS = 400;
-
-/** The `done` value that each just-toggled row shows, by task id. */
-export type DoneOverrides = ReadonlyMap<string, boolean>;
-
-const NO_OVERRIDES: DoneOverrides = new Map();
+const NO_TASKS: readonly Task[] = [];
 
 interface DelayedRowMove {
   /** The tasks from before the first toggle, until the delay after the last toggle has passed. */
   displayedTasks: readonly Task[];
-  doneOverrides: DoneOverrides;
-  delayRowMove: (taskId: string, isDone: boolean) => void;
+  /** Copies of the tasks toggled during the delay, with their new `done`, oldest first. */
+  toggledTasks: readonly Task[];
+  delayRowMove: (toggledTask: Task) => void;
 }
 
 /** Keeps rows in position while a checkbox fills. The edit itself is not delayed. */
 export function useDelayedRowMove(tasks: readonly Task[]): DelayedRowMove {
   const [displayedTasks, setDisplayedTasks] = useState(tasks);
-  const [doneOverrides, setDoneOverrides] = useState(NO_OVERRIDES);
-  if (doneOverrides === NO_OVERRIDES && displayedTasks !== tasks) setDisplayedTasks(tasks);
+  const [toggledTasks, setToggledTasks] = useState(NO_TASKS);
+  if (toggledTasks.length === 0 && displayedTasks !== tasks) setDisplayedTasks(tasks);
 
   useEffect(() => {
-    if (doneOverrides === NO_OVERRIDES) return;
-    const timeout = setTimeout(() => setDoneOverrides(NO_OVERRIDES), ROW_MOVE_DELAY_MS);
+    if (toggledTasks.length === 0) return;
+    const timeout = setTimeout(() => setToggledTasks(NO_TASKS), ROW_MOVE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [doneOverrides]);
+  }, [toggledTasks]);
 
-  const delayRowMove = useCallback((taskId: string, isDone: boolean) => {
-    setDoneOverrides((overrides) => new Map(overrides).set(taskId, isDone));
+  const delayRowMove = useCallback((toggledTask: Task) => {
+    setToggledTasks((previousTasks) => [...previousTasks, toggledTask]);
   }, []);
 
-  return { displayedTasks, doneOverrides, delayRowMove };
+  return { displayedTasks, toggledTasks, delayRowMove };
 }

@@ -1,6 +1,7 @@
 import { useStores } from '@Contexts/StoresContext';
 import { useProGate } from '@Hooks/useProGate';
 import { type ListView, selectListView } from '@Stores/listViewsStore';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 interface ListViewState {
@@ -13,8 +14,9 @@ export function useListView(listId: string): ListViewState {
   const { listViews } = useStores();
   const { isPro } = useProGate();
   const storedView = useStore(listViews, (state) => selectListView(state, listId));
-  return {
-    view: isPro ? storedView : { ...storedView, layout: 'list' },
-    updateView: (changes) => listViews.updateListView(listId, changes),
-  };
+  const updateView = useCallback(
+    (changes: Partial<ListView>) => listViews.updateListView(listId, changes),
+    [listViews, listId],
+  );
+  return { view: isPro ? storedView : { ...storedView, layout: 'list' }, updateView };
 }

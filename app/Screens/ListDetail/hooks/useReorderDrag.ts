@@ -4,7 +4,13 @@ import type { Task } from '@Domain/list';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { findNearestRow, findRowAt } from '../rowLayout';
-import { type CardDrag, type CardLayout, type DraggedCard, useCardDrag } from './useCardDrag';
+import {
+  type CardDrag,
+  type CardLayout,
+  type DraggedCard,
+  MIN_DRAG_DISTANCE,
+  useCardDrag,
+} from './useCardDrag';
 
 const FRAME_INTERVAL_MS = 16;
 const SCROLL_ZONE_HEIGHT = 96;
@@ -16,7 +22,7 @@ export type TaskListRow = Task | typeof DONE_HEADER;
 interface ReorderDragOptions {
   listRef: RefObject<FlashListRef<TaskListRow> | null>;
   /** The first rows of the list. */
-  openTasks: readonly Task[];
+  openTasks: Task[];
   isSortedManually: boolean;
   onDrop: (taskId: string, targetIndex: number) => void;
   onLongPress: (taskId: string) => void;
@@ -29,7 +35,9 @@ interface ReorderDrag extends CardDrag {
 
 /** Returns the points to scroll in one frame. It grows as `pointerY` nears the top or bottom edge. */
 function getScrollStep(pointerY: number, grabY: number, viewportHeight: number): number {
-  const direction = Math.sign(Math.trunc((pointerY - grabY) / SCREEN_MARGIN));
+  // A card that is lifted near an edge does not scroll the list until it moves toward that edge.
+  if (Math.abs(pointerY - grabY) < MIN_DRAG_DISTANCE) return 0;
+  const direction = Math.sign(pointerY - grabY);
   const edgeDistance = direction < 0 ? pointerY : viewportHeight - pointerY;
   const zoneDepth = Math.min(Math.max(1 - edgeDistance / SCROLL_ZONE_HEIGHT, 0), 1);
   return direction * zoneDepth * MAX_SCROLL_STEP;
@@ -43,26 +51,27 @@ export function useReorderDrag({
   onDrop,
   onLongPress,
 }: ReorderDragOptions): ReorderDrag {
-  const [targetIndex, setTargetIndex] = useState(0);
+  const [preview, setPreview] = useState<{ card: DraggedCard; index: number } | null>(null);
 
   function findCard(y: number): CardLayout | null {
     const row = findRowAt(listRef.current, y);
     const task = row && listRef.current?.props.data?.[row.index];
     if (!row || !task || task === DONE_HEADER) return null;
-    setTargetIndex(row.index);
     const width = row.width - 2 * SCREEN_MARGIN;
     return { task, left: SCREEN_MARGIN, top: row.top, width, height: row.height - CARD_GAP };
   }
 
   /** A row gives way once the card's leading edge passes its middle, so unequal rows do not oscillate. */
   function findTargetIndex(card: DraggedCard, pointerY: number): number {
+    const currentIndex =
+      preview?.card === card ? preview.index : findItemIndex(openTasks, card.task.id);
     const cardTop = card.top + pointerY - card.grabPoint.y;
     const row = listRef.current && findNearestRow(listRef.current, cardTop + card.height / 2);
-    if (!row) return targetIndex;
+    if (!row) return currentIndex;
     const rowMiddle = row.top + row.height / 2;
     const isPassed =
-      row.index < targetIndex ? cardTop < rowMiddle : cardTop + card.height > rowMiddle;
-    return isPassed ? Math.min(row.index, openTasks.length - 1) : targetIndex;
+      row.index < currentIndex ? cardTop < rowMiddle : cardTop + card.height > rowMiddle;
+    return isPassed ? Math.min(row.index, openTasks.length - 1) : currentIndex;
   }
 
   const cardDrag = useCardDrag({
@@ -82,7 +91,8 @@ export function useReorderDrag({
     const step = getScrollStep(pointerY, card.grabPoint.y, list.getWindowSize().height);
     const offset = Math.max(list.getAbsoluteLastScrollOffset() + step, 0);
     if (step !== 0) list.scrollToOffset({ offset, animated: false });
-    setTargetIndex(findTargetIndex(card, pointerY));
+    const index = findTargetIndex(card, pointerY);
+    if (preview?.card !== card || preview.index !== index) setPreview({ card, index });
   });
 
   useEffect(() => {
@@ -92,9 +102,10 @@ export function useReorderDrag({
   }, [reorderedCard]);
 
   const previewTasks = useMemo(() => {
-    const task = reorderedCard && openTasks[findItemIndex(openTasks, reorderedCard.task.id)];
-    return task ? insertItem(removeItem([...openTasks], task.id), task, targetIndex) : openTasks;
-  }, [openTasks, reorderedCard, targetIndex]);
+    if (preview?.card !== draggedCard) return openTasks;
+    const task = openTasks.find(({ id }) => id === draggedCard.task.id);
+    return task ? insertItem(removeItem(openTasks, task.id), task, preview.index) : openTasks;
+  }, [openTasks, draggedCard, preview]);
 
   return { ...cardDrag, previewTasks };
 }

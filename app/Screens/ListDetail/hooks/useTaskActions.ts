@@ -1,5 +1,5 @@
 import { useStores } from '@Contexts/StoresContext';
-import type { ListKey } from '@Domain/list';
+import type { ListKey, Task } from '@Domain/list';
 import { type Quadrant, setQuadrant } from '@Domain/quadrant';
 import type { ReorderTarget } from '@Domain/taskEdits';
 import { useNavigation } from '@react-navigation/native';
@@ -12,7 +12,7 @@ export interface TaskActions {
   openTask: (taskId: string) => void;
   openTaskMenu: (taskId: string) => void;
   /** Moves the row after its checkbox has filled. */
-  toggleTask: (taskId: string, isDone: boolean) => void;
+  toggleTask: (task: Task, isDone: boolean) => void;
   /** Moves the row at once. */
   setTaskDone: (taskId: string, isDone: boolean) => void;
   deleteTask: (taskId: string) => void;
@@ -22,7 +22,7 @@ export interface TaskActions {
 
 interface TaskActionOptions {
   listKey: ListKey;
-  delayRowMove: (taskId: string, isDone: boolean) => void;
+  delayRowMove: (toggledTask: Task) => void;
   openTaskMenu: (taskId: string) => void;
   requestScroll: (request: ScrollRequest) => void;
 }
@@ -42,9 +42,9 @@ export function useTaskActions({
       addTask: (newTask) => requestScroll({ taskId: tasks.addTask(listKey, newTask) }),
       openTask: (taskId) => navigation.navigate('TaskDetail', { listKey, taskId }),
       openTaskMenu,
-      toggleTask: (taskId, isDone) => {
-        delayRowMove(taskId, isDone);
-        tasks.setTaskDone(listKey, taskId, isDone);
+      toggleTask: (task, isDone) => {
+        delayRowMove({ ...task, done: isDone });
+        tasks.setTaskDone(listKey, task.id, isDone);
       },
       setTaskDone: (taskId, isDone) => tasks.setTaskDone(listKey, taskId, isDone),
       deleteTask: (taskId) => tasks.deleteTask(listKey, taskId),
