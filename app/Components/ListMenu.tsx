@@ -1,10 +1,11 @@
 import { useStores } from '@Contexts/StoresContext';
 import type { ListKey } from '@Domain/list';
+import { DELETED_LIST_RETENTION_DAYS } from '@Domain/listRecovery';
 import { useListEntry } from '@Hooks/useListEntry';
 import { useRetainedAuthorization } from '@Hooks/useRetainedAuthorization';
 import { getText } from '@Locales/getText';
 import { type ReactNode, useState } from 'react';
-import { DeleteListSheet } from './DeleteListSheet';
+import { DeleteSheet } from './DeleteSheet';
 import { ListActionsSheet, type ListMenuStep } from './ListActionsSheet';
 import { MoveSheet } from './MoveSheet';
 import { NameSheet } from './NameSheet';
@@ -19,11 +20,17 @@ interface ListMenuProps {
 
 /** A list's menu, and the sheet that follows a choice in it. */
 export function ListMenu({ listKey, children, onDeleted, onClose }: ListMenuProps): ReactNode {
-  const { library } = useStores();
+  const { library, messages } = useStores();
   const entry = useListEntry(listKey);
   const [step, setStep] = useState<ListMenuStep>('actions');
   useRetainedAuthorization(entry);
   if (!entry) return null;
+
+  async function deleteList(name: string): Promise<void> {
+    await library.deleteList(listKey);
+    onDeleted?.();
+    messages.showMessage(getText('lists.delete.done', { name }));
+  }
 
   switch (step) {
     case 'actions':
@@ -53,6 +60,16 @@ export function ListMenu({ listKey, children, onDeleted, onClose }: ListMenuProp
         />
       );
     case 'delete':
-      return <DeleteListSheet entry={entry} onDeleted={onDeleted} onClose={onClose} />;
+      return (
+        <DeleteSheet
+          name={entry.name}
+          description={getText('lists.delete.listDescription', {
+            dayCount: DELETED_LIST_RETENTION_DAYS,
+          })}
+          entries={[entry]}
+          onDelete={() => deleteList(entry.name)}
+          onClose={onClose}
+        />
+      );
   }
 }

@@ -45,7 +45,6 @@ function ConflictBanner({ listKey, style }: SaveStatusBannerProps): ReactElement
       <Banner
         icon={GitMerge}
         title={getText('recovery.conflict.bannerTitle')}
-        description={getText('recovery.conflict.bannerDescription')}
         action={{ label: getText('recovery.conflict.review'), onPress: () => setIsSheetOpen(true) }}
         style={style}
       />

@@ -11,7 +11,6 @@ export const recovery = {
     keepMine: 'Keep mine',
     merge: 'Merge both',
     bannerTitle: 'File changed elsewhere',
-    bannerDescription: 'Your edits stay on this phone until you choose.',
     review: 'Review',
   },
   changes: {

@@ -10,5 +10,3 @@ export interface DataStores {
   countdowns: CountdownsStore;
   habits: HabitsStore;
 }
-
-export type ProgressListener = (completedCount: number, totalCount: number) => void;

@@ -1,6 +1,7 @@
 import { TRACKER_COLLECTIONS } from '@Persistence/Archive/archiveFormat';
 import { createArchiveWriter } from '@Persistence/Archive/archiveWriter';
-import type { DataStores, ProgressListener } from './archiveDependencies';
+import type { ProgressListener } from '../libraryStore';
+import type { DataStores } from './archiveDependencies';
 
 export interface ExportSummary {
   listCount: number;

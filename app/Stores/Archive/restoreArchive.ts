@@ -5,8 +5,8 @@ import type { ArchiveContent } from '@Persistence/Archive/readArchive';
 import { planRestore } from '@Persistence/Archive/restorePlan';
 import { FileStoreError } from '@Services/Storage/fileStore';
 import { strFromU8 } from 'fflate';
-import type { LibraryStore } from '../libraryStore';
-import type { DataStores, ProgressListener } from './archiveDependencies';
+import type { LibraryStore, ProgressListener } from '../libraryStore';
+import type { DataStores } from './archiveDependencies';
 
 export interface RestoreCounts {
   addedCount: number;

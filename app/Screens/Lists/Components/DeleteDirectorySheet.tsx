@@ -1,10 +1,8 @@
-import { ConfirmSheet } from '@Components/ConfirmSheet';
+import { DeleteSheet } from '@Components/DeleteSheet';
 import { useStores } from '@Contexts/StoresContext';
-import { toLockableContent } from '@Domain/listLock';
 import { DELETED_LIST_RETENTION_DAYS } from '@Domain/listRecovery';
 import { getBaseName, isWithinDirectory } from '@Domain/path';
 import { getText } from '@Locales/getText';
-import { runAuthorized } from '@Stores/runAuthorized';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -14,7 +12,7 @@ interface DeleteDirectorySheetProps {
 }
 
 export function DeleteDirectorySheet({ path, onClose }: DeleteDirectorySheetProps): ReactElement {
-  const { library, lock, messages } = useStores();
+  const { library, messages } = useStores();
   const name = getBaseName(path);
   const deletableEntries = useStore(library, (state) => state.entries).filter(
     (entry) => isWithinDirectory(entry.path, path) && entry.status !== 'notDownloaded',
@@ -28,20 +26,14 @@ export function DeleteDirectorySheet({ path, onClose }: DeleteDirectorySheetProp
   }
 
   return (
-    <ConfirmSheet
-      title={getText('lists.delete.title', { name })}
+    <DeleteSheet
+      name={name}
       description={getText('lists.delete.directoryDescription', {
         count: deletableEntries.length,
         dayCount: DELETED_LIST_RETENTION_DAYS,
       })}
-      confirmLabel={getText('common.delete')}
-      isDestructive
-      onConfirm={() =>
-        messages.reportFailure(
-          getText('lists.delete.failed', { name }),
-          runAuthorized(lock, deletableEntries.map(toLockableContent), deleteDirectory),
-        )
-      }
+      entries={deletableEntries}
+      onDelete={deleteDirectory}
       onClose={onClose}
     />
   );
