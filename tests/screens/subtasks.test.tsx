@@ -63,10 +63,24 @@ it('counts a completed subtask', async () => {
   expect((await readSavedTask()).subtasks.map(({ done }) => done)).toEqual([false, true, false]);
 });
 
-it('shows every row of a long checklist', async () => {
-  await renderSubtasks(Array.from({ length: 15 }, (_, index) => `Step ${index + 1}`));
+describe('with more than one page of subtasks', () => {
+  const titles = Array.from({ length: 27 }, (_, index) => `Step ${index + 1}`);
 
-  expect(await screen.findByText('Step 15')).toBeOnTheScreen();
+  it('shows the rest on request', async () => {
+    const { pressButton } = await renderSubtasks(titles);
+
+    await pressButton('Show 2 more');
+
+    expect(screen.getByText('Step 27')).toBeOnTheScreen();
+  });
+
+  it('shows a subtask that was just added', async () => {
+    const { user } = await renderSubtasks(titles);
+
+    await user.type(getAddField(), 'Dry', { submitEditing: true });
+
+    expect(screen.getByText('Dry')).toBeOnTheScreen();
+  });
 });
 
 describe('renaming', () => {

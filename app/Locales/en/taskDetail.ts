@@ -45,6 +45,7 @@ export const taskDetail = {
     title: 'Subtasks',
     progress: '%{doneCount} of %{totalCount}',
     add: 'Add a subtask',
+    showMore: 'Show %{count} more',
     edit: 'Edit %{title}',
     startTimerFor: 'Start timer for %{title}',
     titleField: 'Subtask',

@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { Row } from '@Components/Row';
 import { RowGroup } from '@Components/RowGroup';
 import { SectionHeader } from '@Components/SectionHeader';
 import type { TaskProps } from '@Components/TaskGate';
@@ -7,7 +8,8 @@ import { useServices } from '@Contexts/ServicesContext';
 import { sortByOrder } from '@Domain/itemOrder';
 import type { Subtask } from '@Domain/list';
 import { getText } from '@Locales/getText';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Sortable, {
   type SortableGridDragEndParams,
@@ -19,8 +21,8 @@ import { AddSubtaskField } from './AddSubtaskField';
 import { SubtaskRow } from './SubtaskRow';
 import { SubtaskSheet } from './SubtaskSheet';
 
-/** The grid is not virtualized, so rows beyond these render after the screen has appeared. */
-const INITIAL_ROW_COUNT = 12;
+/** The grid is not virtualized, so a long list is shown one page at a time. */
+const PAGE_SIZE = 25;
 
 type SubtasksSectionProps = TaskProps & Pick<SortableGridProps<Subtask>, 'scrollableRef'>;
 
@@ -33,8 +35,10 @@ export function SubtasksSection({
   const actions = useSubtaskActions(listKey, task.id);
   const [editedId, setEditedId] = useState<string | null>(null);
   const [draggedId, setDraggedId] = useState<string | null>(null);
-  const isInitialRender = useDeferredValue(false, true);
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const subtasks = useMemo(() => sortByOrder(task.subtasks), [task.subtasks]);
+  const visibleSubtasks = useMemo(() => subtasks.slice(0, rowLimit), [rowLimit, subtasks]);
+  const hiddenCount = subtasks.length - visibleSubtasks.length;
   const doneCount = subtasks.filter((subtask) => subtask.done).length;
   const editedSubtask = subtasks.find((subtask) => subtask.id === editedId);
 
@@ -58,6 +62,12 @@ export function SubtasksSection({
     actions.reorderSubtask(key, toIndex);
   }
 
+  function addSubtask(title: string): void {
+    // The new subtask is the last row, and must be visible.
+    setRowLimit(Infinity);
+    actions.addSubtask(title);
+  }
+
   return (
     <View>
       <SectionHeader
@@ -73,7 +83,7 @@ export function SubtasksSection({
       <RowGroup>
         {subtasks.length > 0 && (
           <Sortable.Grid
-            data={isInitialRender ? subtasks.slice(0, INITIAL_ROW_COUNT) : subtasks}
+            data={visibleSubtasks}
             renderItem={renderRow}
             scrollableRef={scrollableRef}
             customHandle
@@ -89,7 +99,16 @@ export function SubtasksSection({
             onDragEnd={handleDragEnd}
           />
         )}
-        <AddSubtaskField onAdd={actions.addSubtask} />
+        {hiddenCount > 0 && (
+          <Row
+            icon={ChevronDown}
+            label={getText('taskDetail.subtasks.showMore', {
+              count: Math.min(hiddenCount, PAGE_SIZE),
+            })}
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
+        )}
+        <AddSubtaskField onAdd={addSubtask} />
       </RowGroup>
       {editedSubtask && (
         <SubtaskSheet
