@@ -79,7 +79,7 @@ describe('past 200 KB', () => {
   it('tells the user and keeps the last notes that fit', async () => {
     const { readSavedNotes } = await renderTooLongNotes();
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/over the 200 KB limit/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/over 200 KB/);
     expect(await readSavedNotes()).toBe('<p>Matt</p>');
   });
 

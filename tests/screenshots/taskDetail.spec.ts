@@ -62,5 +62,5 @@ captureState('notes-link-entry', 'Notes with every format', async ({ app, page }
 captureState('notes-too-long', 'Notes at the size limit', async ({ app, page }) => {
   await app.pressButton('Edit notes');
   await getEditor(page).press('!');
-  await page.getByText('Notes are over the 200 KB limit').waitFor();
+  await page.getByText('Notes are over 200 KB').waitFor();
 });

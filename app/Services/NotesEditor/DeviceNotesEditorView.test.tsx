@@ -144,6 +144,7 @@ describe('page', () => {
   it('applies a new appearance without a reload', async () => {
     const props = await renderEditor();
     const { source } = getWebViewProps();
+    loadPage();
 
     const appearance = { ...APPEARANCE, textColor: '#1D2021' };
     await screen.rerenderAsync(<DeviceNotesEditorView {...props} appearance={appearance} />);

@@ -6,7 +6,7 @@ import {
   type EditorBridge,
   useEditorBridge,
 } from '@10play/tentap-editor';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { buildEditorCss } from './editorCss';
 import {
   buildBridgeExtensions,
@@ -88,13 +88,18 @@ export function useNotesEditorBridge({ ref, ...props }: EditorPageProps): NotesE
   const editor = useEditorBridge(options);
   useImperativeHandle(ref, () => createEditorHandle(editor), [editor]);
 
-  const replaceCss = useEffectEvent((newCss: string) => editor.injectCSS(newCss, CoreBridge.name));
+  const isPageReady = useRef(false);
+  const replaceCss = useEffectEvent((newCss: string) => {
+    if (isPageReady.current) editor.injectCSS(newCss, CoreBridge.name);
+  });
   useEffect(() => replaceCss(css), [css]);
 
   function handlePageMessage(data: string): void {
     const message = JSON.parse(data) as PageMessage;
     if (message.type === CoreEditorActionType.EditorReady) {
       // Sent once per page load, and tentap loads the page twice on iOS.
+      isPageReady.current = true;
+      editor.injectCSS(css, CoreBridge.name);
       editor.injectJS(buildSetupScript(props.label));
     } else if (message.type === CoreEditorActionType.StateUpdate) {
       props.onChangeState(toEditorState(message.payload));
