@@ -60,6 +60,7 @@ export function useQuickAddInput({ initialText = '', onSubmit }: QuickAddOptions
       onChangeText: handleChangeText,
       onSubmitEditing: submitText,
       submitBehavior: 'submit',
+      // The earlier name of `submitBehavior`, and the only one that react-native-web reads.
       blurOnSubmit: false,
       enterKeyHint: 'done',
     },

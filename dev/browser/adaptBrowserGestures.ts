@@ -6,7 +6,7 @@ const GESTURE_VIEW_SELECTOR = '[style*="touch-action"]';
 
 /**
  * On a phone, a gesture that activates cancels scrolling and the press under it. A browser does
- * neither, so this blocks scrolling after a long press, and the click after a drag.
+ * neither, so this blocks scrolling after a long press, and the click after a gesture.
  */
 export function adaptBrowserGestures(): void {
   let pressEvent: PointerEvent | null = null;
@@ -30,7 +30,10 @@ export function adaptBrowserGestures(): void {
   }
 
   function handleClick(event: MouseEvent): void {
-    if (firstMoveDelay !== null) event.stopPropagation();
+    const isMouseLongPress =
+      pressEvent?.pointerType === 'mouse' &&
+      event.timeStamp - pressEvent.timeStamp >= LONG_PRESS_MS;
+    if (firstMoveDelay !== null || isMouseLongPress) event.stopPropagation();
     firstMoveDelay = null;
     pressEvent = null;
   }

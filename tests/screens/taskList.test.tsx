@@ -32,7 +32,8 @@ it('updates the summary when a task is checked', async () => {
   await toggleTask('Sand');
 
   expect(screen.getByText('2 to do')).toBeOnTheScreen();
-  expect(screen.getByText('2 done · 50 min focused')).toBeOnTheScreen();
+  expect(screen.getByText('2 done ·')).toBeOnTheScreen();
+  expect(screen.getByText('50 min focused')).toBeOnTheScreen();
 });
 
 it("reads a task's details to screen readers", async () => {

@@ -4,14 +4,12 @@ export const listDetail = {
     openCount: '%{count} to do',
     allDone: 'All done',
     doneCount: '%{count} done',
-    doneCountAndFocus: '%{count} done · %{duration} focused',
   },
   layout: { label: 'View', list: 'List view', quadrants: 'Quadrant view' },
   quickAdd: {
     label: 'Add a task',
     submit: 'Add',
     removeDate: 'Remove due date %{date}',
-    dateSource: 'from “%{phrase}”',
   },
   empty: {
     title: 'A clean page',
@@ -50,7 +48,7 @@ export const listDetail = {
     important: { title: 'Plan', description: 'Important' },
     urgent: { title: 'Fit in', description: 'Urgent' },
     neither: { title: 'Later', description: 'Neither' },
-    empty: 'Hold a task and drag it here',
+    empty: 'Hold a task and\ndrag it here',
     moveTo: 'Move to %{quadrant}',
   },
   messages: {

@@ -13,10 +13,12 @@ function formatHeadline({ openCount, doneCount }: TaskTotals): string {
   return getText('common.taskCount', { count: 0 });
 }
 
-function formatProgress({ doneCount, focusedSeconds }: TaskTotals): string {
-  if (focusedSeconds === 0) return getText('listDetail.summary.doneCount', { count: doneCount });
+/** Returns phrases that each wrap as a unit. */
+function listProgressPhrases({ doneCount, focusedSeconds }: TaskTotals): string[] {
+  const doneText = getText('listDetail.summary.doneCount', { count: doneCount });
+  if (focusedSeconds === 0) return [doneText];
   const duration = formatDuration(focusedSeconds);
-  return getText('listDetail.summary.doneCountAndFocus', { count: doneCount, duration });
+  return [`${doneText} ·`, getText('listDetail.task.focused', { duration })];
 }
 
 export function ListSummary({ tasks }: { tasks: readonly Task[] }): ReactElement {
@@ -30,9 +32,13 @@ export function ListSummary({ tasks }: { tasks: readonly Task[] }): ReactElement
           {formatHeadline(totals)}
         </AppText>
         {tasks.length > 0 && (
-          <AppText variant="caption" isSecondary numberOfLines={2}>
-            {formatProgress(totals)}
-          </AppText>
+          <View style={styles.progress}>
+            {listProgressPhrases(totals).map((phrase, index) => (
+              <AppText key={index} variant="caption" isSecondary style={styles.phrase}>
+                {phrase}
+              </AppText>
+            ))}
+          </View>
         )}
       </View>
     </View>
@@ -42,4 +48,6 @@ export function ListSummary({ tasks }: { tasks: readonly Task[] }): ReactElement
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1 },
+  progress: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+  phrase: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function PaneHeader({
           {taskCount}
         </AppText>
       </View>
-      <AppText variant="caption" isSecondary numberOfLines={1} adjustsFontSizeToFit {...TEXT_PROPS}>
+      <AppText variant="caption" isSecondary {...TEXT_PROPS}>
         {getText(`listDetail.quadrants.${quadrant}.description`)}
       </AppText>
     </View>
@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 24,
-    paddingBottom: 20,
+    paddingHorizontal: 12,
+    paddingBottom: 12,
+    overflow: 'hidden',
   },
 });

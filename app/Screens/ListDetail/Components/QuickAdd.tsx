@@ -80,7 +80,9 @@ export const QuickAdd = memo(function QuickAdd({
             />
           )}
         </View>
-        {date && <QuickAddDateChip date={date} onRemove={() => setRemovedPhrase(date.phrase)} />}
+        {date && (
+          <QuickAddDateChip dueAt={date.dueAt} onRemove={() => setRemovedPhrase(date.phrase)} />
+        )}
       </View>
       <FieldError message={errorText} />
     </View>
