@@ -1,6 +1,6 @@
 import { MIN_HIT_SIZE } from '@Constants/layout';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 
 interface ScreenHeaderProps {
@@ -17,6 +17,7 @@ export function ScreenHeader({
   trailing,
   sideWidth = MIN_HIT_SIZE,
 }: ScreenHeaderProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <View style={[styles.side, { minWidth: sideWidth }, title === undefined && styles.flexible]}>
@@ -27,7 +28,7 @@ export function ScreenHeader({
           role="heading"
           variant="header"
           isCentered
-          numberOfLines={1}
+          numberOfLines={fontScale > 1 ? 2 : 1}
           style={styles.flexible}
         >
           {title}

@@ -24,7 +24,7 @@ export function AppNavigation(): ReactNode {
 
   function handleReady(): void {
     setIsReady(true);
-    splashScreen.hideSplash();
+    void splashScreen.hideSplash();
   }
 
   // After a font error the app starts with the system font.

@@ -66,8 +66,8 @@ export function createListStores(dependencies: Dependencies): ListStores {
 
   function loadLastList(): Promise<ListKey | null> {
     const { lastListPath } = settings.getState();
-    lastListLoad ??=
-      lastListPath === null ? Promise.resolve(null) : preloadList(session, lastListPath);
+    if (lastListPath === null) return Promise.resolve(null);
+    lastListLoad ??= preloadList(session, lastListPath);
     return lastListLoad;
   }
 

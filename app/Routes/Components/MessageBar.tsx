@@ -4,9 +4,9 @@ import { CREATE_BUTTON_SIZE, MIN_HIT_SIZE, SCREEN_MARGIN, TAB_BAR_HEIGHT } from 
 import { useHasOpenSheet } from '@Contexts/SheetStackContext';
 import { useStores } from '@Contexts/StoresContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,7 +21,7 @@ export function MessageBar(): ReactNode {
   const hasOpenSheet = useHasOpenSheet();
   const isAboveTabBar = useTopRouteName() === 'Tabs';
   const message = useStore(messages, (state) => state.message);
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     // Android announces the Snackbar's live region; iOS has no live regions.
