@@ -3,13 +3,17 @@ import { CountdownsScreen } from '@Screens/Countdowns/CountdownsScreen';
 import { HabitsScreen } from '@Screens/Habits/HabitsScreen';
 import { ListsScreen } from '@Screens/Lists/ListsScreen';
 import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
-import type { ReactElement } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { CurvedTabBar } from './Components/CurvedTabBar';
-import type { TabParams } from './routeParams';
+import type { StackScreenProps, TabParams } from './routeParams';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-export function TabNavigator(): ReactElement {
+export function TabNavigator({ navigation }: StackScreenProps<'Tabs'>): ReactNode {
+  // At launch the tabs can be under the restored list, which is then painted first.
+  const shouldRender = useDeferredValue(true, navigation.isFocused());
+  if (!shouldRender) return null;
+
   return (
     <Tab.Navigator
       tabBar={(props) => <CurvedTabBar {...props} />}

@@ -5,7 +5,7 @@ import { useHasOpenSheet } from '@Contexts/SheetStackContext';
 import { useStores } from '@Contexts/StoresContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useKeyboardHeight } from '@Hooks/useKeyboardHeight';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,14 +13,24 @@ import { useStore } from 'zustand';
 import { useTopRouteName } from '../useTopRouteName';
 
 const MESSAGE_DURATION_MS = 5000;
+const BUTTON_FOOTER_HEIGHT = 60;
+/** The height of the controls at the bottom of a route, which the bar must not cover. */
+const FOOTER_HEIGHTS: Partial<Record<string, number>> = {
+  Tabs: TAB_BAR_HEIGHT + CREATE_BUTTON_SIZE / 2,
+  TaskDetail: BUTTON_FOOTER_HEIGHT,
+  Notes: BUTTON_FOOTER_HEIGHT,
+  ReceivedFile: BUTTON_FOOTER_HEIGHT,
+  Import: BUTTON_FOOTER_HEIGHT,
+};
 
 export function MessageBar(): ReactNode {
   const { messages } = useStores();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const hasOpenSheet = useHasOpenSheet();
-  const isAboveTabBar = useTopRouteName() === 'Tabs';
-  const message = useStore(messages, (state) => state.message);
+  const routeName = useTopRouteName() ?? 'Tabs';
+  // Deferred, so that the edit which caused the message is painted first.
+  const message = useDeferredValue(useStore(messages, (state) => state.message));
   const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
@@ -30,8 +40,7 @@ export function MessageBar(): ReactNode {
 
   if (message === null) return null;
   const { id, text, action } = message;
-  const tabBarHeight = isAboveTabBar ? TAB_BAR_HEIGHT + CREATE_BUTTON_SIZE / 2 : 0;
-  const paddingBottom = Math.max(keyboardHeight, bottom + tabBarHeight);
+  const paddingBottom = Math.max(keyboardHeight, bottom) + (FOOTER_HEIGHTS[routeName] ?? 0);
 
   function runAction(): void {
     messages.dismissMessage(id);

@@ -4,7 +4,7 @@ import { getText } from '@Locales/getText';
 import type { ListLayout } from '@Stores/listViewsStore';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 interface LayoutToggleProps {
@@ -12,7 +12,10 @@ interface LayoutToggleProps {
   onChange: (layout: ListLayout) => void;
 }
 
-export function LayoutToggle({ layout, onChange }: LayoutToggleProps): ReactElement {
+export const LayoutToggle = memo(function LayoutToggle({
+  layout,
+  onChange,
+}: LayoutToggleProps): ReactElement {
   const { isPro, requirePro } = useProGate();
 
   function selectLayout(selectedLayout: ListLayout): void {
@@ -37,4 +40,4 @@ export function LayoutToggle({ layout, onChange }: LayoutToggleProps): ReactElem
       onSelect={selectLayout}
     />
   );
-}
+});

@@ -1,6 +1,4 @@
-import { BackButton } from '@Components/BackButton';
 import { SaveStatusBanner } from '@Components/SaveStatusBanner';
-import { ScreenHeader } from '@Components/ScreenHeader';
 import { ScreenLayout } from '@Components/ScreenLayout';
 import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
@@ -17,7 +15,7 @@ import { useListView } from '../hooks/useListView';
 import type { ScrollRequest } from '../hooks/useScrollToTask';
 import { useTaskActions } from '../hooks/useTaskActions';
 import { LayoutToggle } from './LayoutToggle';
-import { ListOptions } from './ListOptions';
+import { ListHeader } from './ListHeader';
 import { ListSummary } from './ListSummary';
 import { QuadrantGrid } from './QuadrantGrid';
 import { QuickAdd } from './QuickAdd';
@@ -52,31 +50,29 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
     }, [library, listKey]),
   );
 
-  function startReordering(): void {
+  const startReordering = useCallback(() => {
     updateView({ layout: 'list', sort: 'manual' });
     setIsReordering(true);
-  }
+  }, [updateView]);
 
-  function changeLayout(layout: ListLayout): void {
-    updateView({ layout });
-    setIsReordering(false);
-  }
+  const changeLayout = useCallback(
+    (layout: ListLayout) => {
+      updateView({ layout });
+      setIsReordering(false);
+    },
+    [updateView],
+  );
 
   return (
     <ScreenLayout>
-      <ScreenHeader
-        title={name}
-        leading={<BackButton />}
-        trailing={
-          <ListOptions
-            listKey={listKey}
-            isLocked={isLocked}
-            storedTheme={list.theme}
-            view={view}
-            onViewChange={updateView}
-            onReorder={startReordering}
-          />
-        }
+      <ListHeader
+        listKey={listKey}
+        name={name}
+        isLocked={isLocked}
+        storedTheme={list.theme}
+        view={view}
+        onViewChange={updateView}
+        onReorder={startReordering}
       />
       <View style={styles.controls}>
         <View style={styles.summaryRow}>

@@ -1,7 +1,7 @@
 import { useStores } from '@Contexts/StoresContext';
 import { useProGate } from '@Hooks/useProGate';
 import { type ListView, selectListView } from '@Stores/listViewsStore';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 interface ListViewState {
@@ -18,5 +18,9 @@ export function useListView(listId: string): ListViewState {
     (changes: Partial<ListView>) => listViews.updateListView(listId, changes),
     [listViews, listId],
   );
-  return { view: isPro ? storedView : { ...storedView, layout: 'list' }, updateView };
+  const view = useMemo<ListView>(
+    () => (isPro ? storedView : { ...storedView, layout: 'list' }),
+    [isPro, storedView],
+  );
+  return { view, updateView };
 }

@@ -1,7 +1,9 @@
+import { BackButton } from '@Components/BackButton';
 import { IconButton } from '@Components/IconButton';
 import { ListMenu } from '@Components/ListMenu';
 import { LockSheet } from '@Components/LockSheet';
 import { Row } from '@Components/Row';
+import { ScreenHeader } from '@Components/ScreenHeader';
 import type { ListKey } from '@Domain/list';
 import { THEME_IDS } from '@Domain/themeId';
 import { useProGate } from '@Hooks/useProGate';
@@ -14,12 +16,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Palette from 'lucide-react-native/icons/palette';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { ListThemeSheet } from './ListThemeSheet';
 import { SortSheet } from './SortSheet';
 
-interface ListOptionsProps {
+interface ListHeaderProps {
   listKey: ListKey;
+  name: string;
   isLocked: boolean;
   storedTheme: string;
   view: ListView;
@@ -27,15 +30,16 @@ interface ListOptionsProps {
   onReorder: () => void;
 }
 
-/** The header's menu button and the sheets that it opens. */
-export function ListOptions({
+/** The screen header and the sheets that its menu button opens. */
+export const ListHeader = memo(function ListHeader({
   listKey,
+  name,
   isLocked,
   storedTheme,
   view,
   onViewChange,
   onReorder,
-}: ListOptionsProps): ReactElement {
+}: ListHeaderProps): ReactElement {
   const { isPro, requirePro } = useProGate();
   const returnToLists = useReturnToLists();
   const [openSheet, setOpenSheet] = useState<'menu' | 'sort' | 'theme' | 'lock' | null>(null);
@@ -49,10 +53,16 @@ export function ListOptions({
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={getText('listDetail.menu')}
-        onPress={() => setOpenSheet('menu')}
+      <ScreenHeader
+        title={name}
+        leading={<BackButton />}
+        trailing={
+          <IconButton
+            icon={Ellipsis}
+            label={getText('listDetail.menu')}
+            onPress={() => setOpenSheet('menu')}
+          />
+        }
       />
       {openSheet === 'menu' && (
         <ListMenu listKey={listKey} onClose={closeSheet} onDeleted={returnToLists}>
@@ -96,4 +106,4 @@ export function ListOptions({
       {openSheet === 'lock' && <LockSheet listKey={listKey} onClose={closeSheet} />}
     </>
   );
-}
+});
