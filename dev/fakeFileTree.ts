@@ -1,11 +1,11 @@
 import { getParentPath, ROOT_PATH } from '@Domain/path';
 import type { FileEntry } from '@Services/Storage/fileStore';
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 
 export type FileContent = string | Uint8Array;
 
 /** A file or directory. Immutable and structured-cloneable, so that IndexedDB can hold it. */
-export type FakeNode = Readonly<Omit<FileEntry, 'name'> & { content: FileContent }>;
+export type FakeNode = Readonly<Omit<FileEntry, 'name'> & { content: Uint8Array }>;
 
 /** The nodes of every fake store, keyed by `<rootName>/<path>`. */
 export type FakeNodes = Map<string, FakeNode>;
@@ -33,14 +33,16 @@ export interface FakeFileTree {
 
 const DIRECTORY_NODE: FakeNode = {
   kind: 'directory',
-  content: '',
+  content: new Uint8Array(),
   size: null,
   modifiedAt: null,
   isDownloaded: true,
 };
 
 export function convertToText(content: FileContent): string {
-  return typeof content === 'string' ? content : strFromU8(content);
+  return typeof content === 'string'
+    ? content
+    : new TextDecoder('utf-8', { ignoreBOM: true }).decode(content);
 }
 
 export function convertToBytes(content: FileContent): Uint8Array {
@@ -88,18 +90,18 @@ export function createFakeFileTree(nodes: FakeNodes, rootName: string): FakeFile
     putFile: (path, content) => {
       // Strictly increasing, so that a change is detectable under a frozen test clock.
       lastModifiedAt = Math.max(Date.now(), lastModifiedAt + 1);
-      const size = convertToBytes(content).length;
+      const bytes = convertToBytes(content);
       putNode(path, {
         kind: 'file',
-        content,
-        size,
+        content: bytes,
+        size: bytes.length,
         modifiedAt: lastModifiedAt,
         isDownloaded: true,
       });
     },
     hasPath: (path) => getNode(path) !== undefined,
     getFileText: (path) => convertToText(requireNode(path).content),
-    getFileBytes: (path) => convertToBytes(requireNode(path).content),
+    getFileBytes: (path) => requireNode(path).content,
     listFilePaths: () =>
       listPaths()
         .filter((path) => requireNode(path).kind === 'file')
