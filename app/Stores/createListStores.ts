@@ -63,6 +63,7 @@ export function createListStores(dependencies: Dependencies): ListStores {
   );
   let lastListLoad: Promise<ListKey | null> | null = null;
   let firstScan: Promise<void> | null = null;
+  let isActive = true;
 
   function loadLastList(): Promise<ListKey | null> {
     const { lastListPath } = settings.getState();
@@ -87,8 +88,9 @@ export function createListStores(dependencies: Dependencies): ListStores {
   }
 
   function handlePhaseChange(phase: AppPhase): void {
+    isActive = phase === 'active';
     // On iOS, an app that is closed from the app switcher has only become inactive.
-    if (phase === 'active') startRefresh();
+    if (isActive) startRefresh();
     else flushBeforeSuspension(session).catch(listener.onSaveError);
   }
 
@@ -141,5 +143,15 @@ export function createListStores(dependencies: Dependencies): ListStores {
     },
   };
 
-  return { library, documents: createDocumentsStore(publisher.documentsState, () => session) };
+  const sessionDocuments = createDocumentsStore(publisher.documentsState, () => session);
+  const documents: DocumentsStore = {
+    ...sessionDocuments,
+    editList: async (listKey, update) => {
+      await sessionDocuments.editList(listKey, update);
+      // An edit can arrive after the phase change, when the debounce timer may never fire.
+      if (!isActive) flushBeforeSuspension(session).catch(listener.onSaveError);
+    },
+  };
+
+  return { library, documents };
 }

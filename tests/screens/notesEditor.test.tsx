@@ -1,5 +1,6 @@
 import type { ListFile } from '@Domain/list';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { triggerEvent } from '../support/renderApp';
 import { LIST_PATH, renderTaskDetail } from '../support/renderTaskDetail';
 
 const getEditor = () => screen.getByLabelText('Notes');
@@ -25,6 +26,16 @@ describe('saving', () => {
 
     fireEvent.changeText(getEditor(), '<p>Sage</p>');
     await setAppPhase('background');
+    await relaunchApp();
+
+    expect(await readSavedNotes()).toBe('<p>Sage</p>');
+  });
+
+  it('keeps an edit that the editor reports after the app is in the background', async () => {
+    const { setAppPhase, relaunchApp, readSavedNotes } = await renderEditor('');
+    await setAppPhase('background');
+
+    await triggerEvent(() => fireEvent.changeText(getEditor(), '<p>Sage</p>'));
     await relaunchApp();
 
     expect(await readSavedNotes()).toBe('<p>Sage</p>');

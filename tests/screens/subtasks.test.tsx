@@ -44,6 +44,16 @@ describe('adding', () => {
     expect(await readSavedTitles()).toEqual(['Mask']);
   });
 
+  it('keeps text that was not submitted when the list relocks before a kill', async () => {
+    const app = await renderTaskDetail({ list: { locked: true } });
+    await app.user.type(getAddField(), 'Mask', { skipBlur: true });
+
+    await app.setAppPhase('background');
+    await app.relaunchApp();
+
+    expect(await app.readSavedTask()).toMatchObject({ subtasks: [{ title: 'Mask' }] });
+  });
+
   it('refuses 501 characters with a message', async () => {
     const { user, readSavedTitles } = await renderSubtasks([]);
 
