@@ -34,6 +34,10 @@ export function createFakeNotifier(): FakeNotifier {
       .sort((left, right) => left.fireAt - right.fireAt);
   }
 
+  async function removeReminder(id: string): Promise<void> {
+    reminders = reminders.filter((reminder) => reminder.id !== id);
+  }
+
   return {
     requestPermission: async () => {
       permissionRequestCount += 1;
@@ -45,12 +49,13 @@ export function createFakeNotifier(): FakeNotifier {
       restrictions,
     }),
     getPendingIds: async () => getScheduled().map((reminder) => reminder.id),
+    getDisplayedIds: async () =>
+      reminders.filter(({ fireAt }) => fireAt <= Date.now()).map(({ id }) => id),
     schedule: async (reminder) => {
       reminders = [...reminders.filter(({ id }) => id !== reminder.id), reminder];
     },
-    cancel: async (id) => {
-      reminders = reminders.filter((reminder) => reminder.id !== id);
-    },
+    cancel: removeReminder,
+    dismiss: removeReminder,
     cancelAll: async () => {
       reminders = [];
     },

@@ -5,6 +5,8 @@ import { getBaseName } from './path';
 /** One list file of the current location. */
 export interface ListEntry {
   key: ListKey;
+  /** The list's id when the file was last readable. Null if it never was. */
+  listId: string | null;
   path: string;
   /** The name to display: the list's own, or the file's after a rename outside the app. */
   name: string;

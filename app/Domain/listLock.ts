@@ -5,7 +5,7 @@ import type { ListEntry } from './listEntry';
 export type LockableContent = Pick<ListFile, 'id' | 'locked'>;
 
 export function toLockableContent(entry: ListEntry): LockableContent {
-  return { id: entry.summary?.id ?? entry.key, locked: entry.isLocked };
+  return { id: entry.listId ?? entry.key, locked: entry.isLocked };
 }
 
 /**

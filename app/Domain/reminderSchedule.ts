@@ -1,5 +1,5 @@
-import { type AppLink, formatAppLink } from './appLink';
-import { addCalendarDays, type CalendarDate, toCalendarDate, toLocalInstant } from './calendarDate';
+import { type AppLink, formatAppLink, parseAppLink } from './appLink';
+import { addCalendarDays, toCalendarDate, toLocalInstant } from './calendarDate';
 import { type Countdown, getActiveCountdowns } from './countdown';
 import { type Habit, isHabitMet } from './habit';
 import type { ListEntry } from './listEntry';
@@ -8,6 +8,9 @@ import { type ActiveTimer, getPomodoroEndTime } from './timer';
 
 /** Below the limits on pending notifications: 64 on iOS and 50 on Android. */
 export const MAX_SCHEDULED_REMINDERS = 48;
+
+/** Ends the id of a task reminder that has generic text. */
+const LOCKED_ID_SUFFIX = '?locked';
 
 export interface ReminderSources {
   activeTimer: ActiveTimer | null;
@@ -30,8 +33,8 @@ interface Candidate {
   fireAt: number;
   appLink: AppLink;
   subject: ReminderSubject;
-  /** Distinguishes the daily reminders of one habit. */
-  date?: CalendarDate;
+  /** A query string that distinguishes the reminders of one item. */
+  idSuffix?: string;
 }
 
 function listPomodoroCandidates(activeTimer: ActiveTimer | null): Candidate[] {
@@ -46,14 +49,11 @@ function listTaskCandidates({ name, isLocked, summary, originalKey }: ListEntry)
   if (summary === null || originalKey !== null) return [];
   return summary.datedTasks.flatMap<Candidate>(({ id, title, dueAt, reminderMinutesBefore }) => {
     if (reminderMinutesBefore === null) return [];
-    return {
-      fireAt: getTaskReminderTime(dueAt, reminderMinutesBefore).getTime(),
-      appLink: { target: 'task', listId: summary.id, taskId: id },
-      subject:
-        isLocked || title === null
-          ? { kind: 'lockedTask' }
-          : { kind: 'task', title, listName: name, dueAt },
-    };
+    const fireAt = getTaskReminderTime(dueAt, reminderMinutesBefore).getTime();
+    const appLink: AppLink = { target: 'task', listId: summary.id, taskId: id };
+    return isLocked || title === null
+      ? { fireAt, appLink, subject: { kind: 'lockedTask' }, idSuffix: LOCKED_ID_SUFFIX }
+      : { fireAt, appLink, subject: { kind: 'task', title, listName: name, dueAt } };
   });
 }
 
@@ -81,7 +81,7 @@ function listHabitCandidates(habit: Habit, dayCount: number, now: Date): Candida
       fireAt: toLocalInstant(date, reminderTime).getTime(),
       appLink: { target: 'habits', habitId: id },
       subject: { kind: 'habit', title: name },
-      date,
+      idSuffix: `?date=${date}`,
     };
   });
 }
@@ -91,9 +91,16 @@ function sortByFireTime(candidates: Candidate[]): Candidate[] {
 }
 
 /** The id is a link too, so `parseAppLink` finds the item of any pending notification. */
-function toScheduleEntry({ fireAt, appLink, subject, date }: Candidate): ScheduleEntry {
+function toScheduleEntry({ fireAt, appLink, subject, idSuffix = '' }: Candidate): ScheduleEntry {
   const link = formatAppLink(appLink);
-  return { id: date ? `${link}?date=${date}` : link, fireAt, link, subject };
+  return { id: link + idSuffix, fireAt, link, subject };
+}
+
+/** Returns true if the notification was created with a task's title, and its list is now locked. */
+export function revealsLockedTask(reminderId: string, entries: readonly ListEntry[]): boolean {
+  const link = parseAppLink(reminderId);
+  if (link?.target !== 'task' || reminderId.endsWith(LOCKED_ID_SUFFIX)) return false;
+  return entries.some(({ listId, isLocked }) => isLocked && listId === link.listId);
 }
 
 /**

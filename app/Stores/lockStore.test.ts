@@ -43,6 +43,17 @@ describe('authorization', () => {
     expect(authenticator.getPromptCount()).toBe(expectedPromptCount);
   });
 
+  it('is needed for an unlocked version while the locked file is unreadable', async () => {
+    const { lock, library, authenticator, putList } = await createLockHarness();
+    putList('Diary.sheaf', '{"cut off');
+    void library.refreshLibrary();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await lock.authorizeContent([{ ...diary, locked: false }]);
+
+    expect(authenticator.getPromptCount()).toBe(1);
+  });
+
   it('covers only the requested list', async () => {
     const { lock, getKey } = await createLockHarness();
 

@@ -40,7 +40,12 @@ export function createReminderReconciler(notifier: Notifier): ReminderReconciler
   function listDelayedIds(sources: ReminderSources, now: Date): string[] {
     const entries = buildReminderSchedule(sources, new Date(now.getTime() - MAX_DELIVERY_DELAY_MS));
     if (lastPomodoroEntry) entries.push(lastPomodoroEntry);
-    return entries.filter(({ fireAt }) => fireAt <= now.getTime()).map(({ id }) => id);
+    // After an edit that moves a reminder into the past, its notification still has the old time.
+    const dueEntries = entries.filter(
+      ({ id, fireAt }) =>
+        Math.max(fireAt, scheduledReminders.get(id)?.fireAt ?? 0) <= now.getTime(),
+    );
+    return dueEntries.map(({ id }) => id);
   }
 
   return {

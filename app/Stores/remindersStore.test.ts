@@ -78,6 +78,16 @@ describe('a task reminder', () => {
     expect(notifier.getScheduled()).toEqual([]);
   });
 
+  it('stays while its file is unreadable', async () => {
+    const { lifecycle, putList, getScheduledTitles } = await createReminderHarness({ files });
+
+    putList('Kitchen.sheaf', '{"cut off');
+    lifecycle.setPhase('active');
+    await waitForReconcile();
+
+    expect(getScheduledTitles()).toEqual(['Buy paint']);
+  });
+
   it('follows a change made outside the app', async () => {
     const { lifecycle, putList, getScheduledTitles } = await createReminderHarness({ files });
 
@@ -99,6 +109,22 @@ describe('a task reminder', () => {
 
     expect(notifier.getScheduled()).toEqual([]);
   });
+});
+
+it.each([
+  ['dismisses a displayed reminder that names a task', false, 0],
+  ['keeps a displayed reminder with generic text', true, 1],
+])('a locked list %s', async (_title, wasLocked, expectedCount) => {
+  const { documents, lifecycle, notifier, getKey } = await createReminderHarness({
+    files: { 'Kitchen.sheaf': { ...list, locked: wasLocked } },
+  });
+  jest.setSystemTime(new Date(2027, 0, 14, 15));
+
+  await documents.editList(getKey('Kitchen.sheaf'), (current) => ({ ...current, locked: true }));
+  lifecycle.setPhase('active');
+  await waitForReconcile();
+
+  expect(await notifier.getDisplayedIds()).toHaveLength(expectedCount);
 });
 
 it('moves a countdown’s reminder to the next occurrence on completion', async () => {

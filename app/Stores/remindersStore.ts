@@ -1,5 +1,5 @@
 import { parseAppLink } from '@Domain/appLink';
-import type { ReminderSources } from '@Domain/reminderSchedule';
+import { type ReminderSources, revealsLockedTask } from '@Domain/reminderSchedule';
 import { getText } from '@Locales/getText';
 import { createSerialQueue } from '@Persistence/serialQueue';
 import type { ExternalApps } from '@Services/ExternalApps/externalApps';
@@ -46,6 +46,13 @@ interface Dependencies {
   habits: HabitsStore;
 }
 
+/** A list that a finished scan did not find counts as loaded, and an unreadable one does not. */
+function isListLoaded({ status, entries }: LibraryState, listId: string): boolean {
+  const copies = entries.filter((entry) => entry.listId === listId);
+  if (copies.length === 0) return status === 'ready';
+  return copies.some(({ summary }) => summary !== null);
+}
+
 export function createRemindersStore(dependencies: Dependencies): RemindersStore {
   const { notifier, lifecycle, externalApps, clock, messages, settings } = dependencies;
   const { library, timer, countdowns, habits } = dependencies;
@@ -58,17 +65,26 @@ export function createRemindersStore(dependencies: Dependencies): RemindersStore
     messages.showError(getText('reminders.scheduleFailed'), error);
   }
 
+  async function dismissLockedTasks(): Promise<void> {
+    const { entries } = library.getState();
+    if (!entries.some(({ isLocked }) => isLocked)) return;
+    for (const id of await notifier.getDisplayedIds()) {
+      if (revealsLockedTask(id, entries)) await notifier.dismiss(id);
+    }
+  }
+
   async function reconcileReminders(): Promise<void> {
     isReconcileQueued = false;
+    await dismissLockedTasks();
     const { permission } = store.getState();
     if (permission === null) return;
     if (permission === 'denied' || !settings.getState().pro) return notifier.cancelAll();
 
-    const { status, entries } = library.getState();
+    const libraryState = library.getState();
     const trackers = { countdowns: countdowns.getState(), habits: habits.getState() };
     const sources = {
       activeTimer: timer.getState().activeTimer,
-      entries,
+      entries: libraryState.entries,
       countdowns: trackers.countdowns.countdowns,
       habits: trackers.habits.habits,
     };
@@ -76,7 +92,7 @@ export function createRemindersStore(dependencies: Dependencies): RemindersStore
       const link = parseAppLink(reminderId);
       switch (link?.target) {
         case 'task':
-          return status === 'ready' || entries.some(({ summary }) => summary?.id === link.listId);
+          return isListLoaded(libraryState, link.listId);
         case 'countdowns':
         case 'habits':
           return trackers[link.target].status === 'ready';

@@ -18,6 +18,7 @@ export function createRemindedTasks(taskCount: number, now: Date, intervalMinute
 export function createEntry(list: ListFile): ListEntry {
   return {
     key: list.id,
+    listId: list.id,
     path: `${list.name}.sheaf`,
     name: list.name,
     isLocked: list.locked,

@@ -68,6 +68,7 @@ function buildEntry(tracked: TrackedList, lockedListIds: ReadonlySet<string>): L
   const visibleSummary = isLocked && !summary.locked ? lockSummary(summary) : summary;
   return {
     key,
+    listId: summary?.id ?? null,
     path,
     name: getListName(tracked),
     isLocked,

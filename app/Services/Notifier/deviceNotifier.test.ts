@@ -12,6 +12,7 @@ const nativeResults = {
   isChannelBlocked: false,
   isBatteryOptimizationEnabled: false,
   getInitialNotification: null,
+  getDisplayedNotifications: [],
 };
 const nativeModule = Object.fromEntries(
   Object.keys(nativeResults).map((name) => [name, jest.fn()]),
@@ -102,6 +103,12 @@ it.each([
 it('reads the status without a prompt', async () => {
   expect(await notifier.getStatus()).toEqual({ permission: 'granted', restrictions: [] });
   expect(nativeModule.requestPermission).not.toHaveBeenCalled();
+});
+
+it('lists the ids of the displayed notifications that have one', async () => {
+  nativeModule.getDisplayedNotifications.mockResolvedValue([{ id: 'rent' }, {}]);
+
+  expect(await notifier.getDisplayedIds()).toEqual(['rent']);
 });
 
 it('delivers the link of a press in the foreground', async () => {

@@ -114,9 +114,12 @@ export function createDeviceNotifier(): Notifier {
     requestPermission: async () => resolvePermission(await notifee.requestPermission()),
     getStatus,
     getPendingIds: () => notifee.getTriggerNotificationIds(),
+    getDisplayedIds: async () =>
+      (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
     schedule: scheduleReminder,
     cancel: (id) => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelTriggerNotifications(),
+    dismiss: (id) => notifee.cancelDisplayedNotification(id),
     openRestrictionSettings: (restriction) =>
       restriction === 'inexactAlarms'
         ? notifee.openAlarmPermissionSettings()

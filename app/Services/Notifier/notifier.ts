@@ -17,11 +17,14 @@ export interface Notifier {
   /** Never shows a prompt. */
   getStatus: () => Promise<NotifierStatus>;
   getPendingIds: () => Promise<string[]>;
+  getDisplayedIds: () => Promise<string[]>;
   /** Replaces the pending notification that has the same `id`. */
   schedule: (reminder: Reminder) => Promise<void>;
   /** Cancels a pending notification. One that is already displayed stays. */
   cancel: (id: string) => Promise<void>;
   cancelAll: () => Promise<void>;
+  /** Removes a displayed notification. */
+  dismiss: (id: string) => Promise<void>;
   openRestrictionSettings: (restriction: DeliveryRestriction) => Promise<void>;
   /**
    * Calls `listener` with the link of each pressed notification. A press that precedes the
