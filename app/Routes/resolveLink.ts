@@ -56,8 +56,8 @@ async function resolveCountdownLink(
 ): Promise<LinkDestination> {
   if (!countdownId) return { tab: { screen: 'Countdowns' } };
   await countdowns.waitUntilLoaded();
-  const hasCountdown = countdowns.getState().countdowns.some(({ id }) => id === countdownId);
-  if (!hasCountdown) return buildFallback('links.countdownMissing');
+  const countdown = countdowns.getState().countdowns.find(({ id }) => id === countdownId);
+  if (!countdown || countdown.archived) return buildFallback('links.countdownMissing');
   return { tab: { screen: 'Countdowns', params: { countdownId } } };
 }
 

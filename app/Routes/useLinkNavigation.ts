@@ -14,16 +14,18 @@ import { type LinkDestination, resolveLink, type StackRoute } from './resolveLin
 
 function isSameScreen(openRoute: Route<string>, route: StackRoute): boolean {
   if (openRoute.name !== route.name) return false;
+  // These screens follow their parameters, and closing the timer dismisses a finished Pomodoro.
+  if (route.name === 'Tabs' || route.name === 'Timer') return true;
   const omitFocus = (params?: object): object => ({ ...params, focusQuickAdd: undefined });
-  return route.name === 'Tabs' || isJsonEqual(omitFocus(openRoute.params), omitFocus(route.params));
+  return isJsonEqual(omitFocus(openRoute.params), omitFocus(route.params));
 }
 
 /** A screen that is already open stays mounted, so it keeps its scroll position and typed text. */
 function buildResetAction(state: NavigationState, destination: LinkDestination): NavigationAction {
   const tabsRoute: StackRoute = { name: 'Tabs', params: { ...destination.tab } };
-  const routes = [tabsRoute, ...(destination.routes ?? [])].map((route, index) => {
-    const openRoute = state.routes[index];
-    return openRoute && isSameScreen(openRoute, route) ? { ...route, key: openRoute.key } : route;
+  const routes = [tabsRoute, ...(destination.routes ?? [])].map((route) => {
+    const openRoute = state.routes.find((candidate) => isSameScreen(candidate, route));
+    return openRoute ? { ...route, key: openRoute.key } : route;
   });
   return CommonActions.reset({ index: routes.length - 1, routes });
 }

@@ -8,7 +8,7 @@ const seed: RenderOptions = {
     createList({ id: 'kitchen', name: 'Kitchen', tasks: [createTask({ id: 'paint' })] }),
     createList({ id: 'garden', name: 'Garden' }),
   ],
-  countdowns: [createCountdown({ id: 'lisbon' })],
+  countdowns: [createCountdown({ id: 'lisbon' }), createCountdown({ id: 'exam', archived: true })],
   habits: [createHabit({ id: 'walk' })],
   settings: { lastListPath: 'Garden.sheaf' },
 };
@@ -67,8 +67,9 @@ describe.each([
     ['sheaf://list/attic', 'That list is no longer here'],
     ['sheaf://task/kitchen/sand', 'That task is no longer here'],
     ['sheaf://countdowns/rent', 'That countdown is no longer here'],
+    ['sheaf://countdowns/exam', 'That countdown is no longer here'],
     ['sheaf://habits/read', 'That habit is no longer here'],
-    ['sheaf://calendar', 'Can’t open this link'],
+    ['sheaf://calendar', "Can't open this link"],
   ])('lands on Lists with a message for %s', async (url, expectedMessage) => {
     await openLink(url);
 

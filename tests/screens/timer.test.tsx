@@ -78,6 +78,17 @@ describe('a Pomodoro that finishes while the app is closed', () => {
   });
 });
 
+it('still shows a finished Pomodoro when its notification is pressed over the timer', async () => {
+  const { fakes, setAppPhase } = await renderRunningTimer('Pomodoro');
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await setAppPhase('active');
+  await skipSeconds(1);
+
+  await triggerEvent(() => fakes.notifier.pressNotification({ link: 'sheaf://timer' }));
+
+  expect(screen.getByText('Finished')).toBeOnTheScreen();
+});
+
 describe('with another timer running', () => {
   async function renderSecondTimer() {
     const app = await renderRunningTimer('Stopwatch');

@@ -1,5 +1,5 @@
 export const links = {
-  openFailed: 'Can’t open this link',
+  openFailed: "Can't open this link",
   listMissing: 'That list is no longer here',
   taskMissing: 'That task is no longer here',
   countdownMissing: 'That countdown is no longer here',
