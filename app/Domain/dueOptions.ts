@@ -43,12 +43,14 @@ export function listReminderOffsets(dueAt: string, currentOffset: number | null)
 
 /** Gives `task` the due date, reminder and repeat that `previousTask` had before they were cleared. */
 export function restoreSchedule(task: Task, previousTask: Task): Task {
-  const { dueAt, reminderMinutesBefore, repeat, recurrenceStartDate } = previousTask;
+  const { dueAt, reminderMinutesBefore, repeat, recurrenceStartDate, recurrenceTime } =
+    previousTask;
   return {
     ...task,
     dueAt,
     reminderMinutesBefore,
     ...(repeat && { repeat }),
     ...(recurrenceStartDate && { recurrenceStartDate }),
+    ...(recurrenceTime && { recurrenceTime }),
   };
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import type { CalendarDate, TimeOfDay } from './calendarDate';
 
 export const LIST_FORMAT_VERSION = 1;
 export const TIMER_MODES = ['pomodoro', 'stopwatch'] as const;
@@ -40,6 +40,8 @@ export interface Task {
   timeEntries: TimeEntry[];
   repeat?: TaskRepeat;
   recurrenceStartDate?: CalendarDate;
+  /** The time of later occurrences. Present only if DST skipped it on this occurrence's date. */
+  recurrenceTime?: TimeOfDay;
 }
 
 export interface ListFile {

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import { type CalendarDate, toCalendarDate } from './calendarDate';
+import { type CalendarDate, type TimeOfDay, toCalendarDate } from './calendarDate';
 import { buildDueAt, getDueDate, getDueTime } from './dueAt';
 import { findItemIndex } from './itemEdits';
 import { isJsonEqual } from './jsonEquality';
@@ -14,6 +14,12 @@ function getNextOccurrenceId(id: string): string {
   return String(uuid.v5(id, OCCURRENCE_ID_NAMESPACE));
 }
 
+function replaceDueAt(task: Task, dueAt: string): Task {
+  const updatedTask = { ...task, dueAt };
+  delete updatedTask.recurrenceTime;
+  return updatedTask;
+}
+
 /** Sets or clears `repeat`, and counts later occurrences from the current due date. */
 export function setTaskRepeat(task: Task, repeat: TaskRepeat | null): Task {
   if (repeat !== null && task.dueAt !== null) {
@@ -22,6 +28,7 @@ export function setTaskRepeat(task: Task, repeat: TaskRepeat | null): Task {
   const singleTask = { ...task };
   delete singleTask.repeat;
   delete singleTask.recurrenceStartDate;
+  delete singleTask.recurrenceTime;
   return singleTask;
 }
 
@@ -29,22 +36,29 @@ export function setTaskRepeat(task: Task, repeat: TaskRepeat | null): Task {
 export function setTaskDueAt(task: Task, dueAt: string | null): Task {
   if (dueAt === null) return setTaskRepeat({ ...task, dueAt, reminderMinutesBefore: null }, null);
   const isSameDate = task.dueAt !== null && getDueDate(task.dueAt) === getDueDate(dueAt);
-  return isSameDate ? { ...task, dueAt } : setTaskRepeat({ ...task, dueAt }, task.repeat ?? null);
+  const updatedTask = replaceDueAt(task, dueAt);
+  return isSameDate ? updatedTask : setTaskRepeat(updatedTask, task.repeat ?? null);
+}
+
+/** Moves a repeating task to `date`, and records its time if DST skips that time on `date`. */
+function moveOccurrence(task: Task, date: CalendarDate, time: TimeOfDay | null): Task {
+  const dueAt = buildDueAt(date, time);
+  const isTimeSkipped = time !== null && getDueTime(dueAt) !== time;
+  return isTimeSkipped ? { ...task, dueAt, recurrenceTime: time } : replaceDueAt(task, dueAt);
 }
 
 /** Returns the first occurrence after both the due date and `doneDate`, or null without a repeat. */
-function buildNextOccurrence(task: Task, doneDate: CalendarDate): Task | null {
+export function buildNextOccurrence(task: Task, doneDate: CalendarDate): Task | null {
   if (!task.repeat || task.dueAt === null) return null;
   const dueDate = getDueDate(task.dueAt);
   const recurrenceStartDate = task.recurrenceStartDate ?? dueDate;
   const afterDate = dueDate > doneDate ? dueDate : doneDate;
   const nextDate = getNextOccurrence(recurrenceStartDate, task.repeat, afterDate);
   return {
-    ...task,
+    ...moveOccurrence(task, nextDate, task.recurrenceTime ?? getDueTime(task.dueAt)),
     id: getNextOccurrenceId(task.id),
     done: false,
     doneAt: null,
-    dueAt: buildDueAt(nextDate, getDueTime(task.dueAt)),
     recurrenceStartDate,
     timeEntries: [],
     subtasks: task.subtasks.map((subtask) => ({
