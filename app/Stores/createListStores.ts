@@ -18,6 +18,8 @@ import type { MessageStore } from './messageStore';
 import type { SettingsStore } from './settingsStore';
 
 const RETRY_DELAY_MS = 30_000;
+/** Lets the restored list paint before the index of the other lists is read. */
+const FIRST_SCAN_DELAY_MS = 400;
 
 interface Dependencies {
   storage: Storage;
@@ -65,26 +67,32 @@ export function createListStores(dependencies: Dependencies): ListStores {
   let firstScan: Promise<void> | null = null;
   let isActive = true;
 
-  function loadLastList(): Promise<ListKey | null> {
+  // Runs once, before any scan: during a scan it would track one file twice.
+  function preloadLastList(): Promise<ListKey | null> {
     const { lastListPath } = settings.getState();
-    if (lastListPath === null) return Promise.resolve(null);
-    lastListLoad ??= preloadList(session, lastListPath);
+    lastListLoad ??=
+      lastListPath === null ? Promise.resolve(null) : preloadList(session, lastListPath);
     return lastListLoad;
   }
 
   function waitUntilLoaded(): Promise<void> {
-    firstScan ??= loadLastList().then(() => scanLocation(session));
+    firstScan ??= preloadLastList().then(() => scanLocation(session));
     return firstScan;
   }
 
   async function refreshLibrary(): Promise<void> {
-    await loadLastList();
+    await preloadLastList();
     await scanLocation(session);
   }
 
   function startRefresh(): void {
     const scan = firstScan === null ? waitUntilLoaded() : refreshLibrary();
     scan.then(session.deletedLists.removeExpiredLists).catch(listener.onBackupError);
+  }
+
+  async function startFirstRefresh(): Promise<void> {
+    if ((await preloadLastList()) === null) startRefresh();
+    else debouncer.schedule('firstScan', FIRST_SCAN_DELAY_MS, startRefresh);
   }
 
   function handlePhaseChange(phase: AppPhase): void {
@@ -126,7 +134,8 @@ export function createListStores(dependencies: Dependencies): ListStores {
   const library: LibraryStore = {
     ...publisher.libraryState,
     ...createLibraryActions(publisher.libraryState, () => session),
-    loadLastList,
+    loadLastList: async () =>
+      settings.getState().lastListPath === null ? null : preloadLastList(),
     waitUntilLoaded,
     refreshLibrary,
     setLastList: (listKey) =>
@@ -135,7 +144,7 @@ export function createListStores(dependencies: Dependencies): ListStores {
     start: () => {
       const stopDebouncer = debouncer.start();
       const unsubscribe = lifecycle.subscribeToPhase(handlePhaseChange);
-      startRefresh();
+      void startFirstRefresh();
       return () => {
         unsubscribe();
         stopDebouncer();

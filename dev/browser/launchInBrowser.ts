@@ -10,6 +10,7 @@ import { restoreFakeBilling } from '../restoreFakeBilling';
 import { adaptBrowserGestures } from './adaptBrowserGestures';
 import { adaptBrowserPage } from './adaptBrowserPage';
 import { applyFontScale } from './applyFontScale';
+import { createBrowserFileExchange } from './browserFileExchange';
 import { IndexedDbMap } from './IndexedDbMap';
 
 declare global {
@@ -31,6 +32,7 @@ export function launchInBrowser(): Launcher {
     return {
       ...createFakeServices(),
       billing: restoreFakeBilling(localStorage),
+      fileExchange: createBrowserFileExchange(),
       keyValueStore: localStorage,
       localization: createDeviceLocalization(),
       storage: createFakeStorage(fileNodes),
