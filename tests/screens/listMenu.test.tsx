@@ -98,3 +98,13 @@ it('omits the actions that need the content of an unreadable list', async () => 
   expect(queryButton('Share file')).toBeOnTheScreen();
   expect(queryButton(/Duplicate|Markdown/)).not.toBeOnTheScreen();
 });
+
+it("shows another list's actions after the list in a delete confirmation disappears", async () => {
+  const app = await pressMenuRow('Delete list', { 'Kitchen.sheaf': createList() });
+  app.files.removePath('Notes.sheaf');
+  await app.setAppPhase('active');
+
+  await app.pressButtons('Options for Kitchen');
+
+  expect(queryButton('Rename')).toBeOnTheScreen();
+});

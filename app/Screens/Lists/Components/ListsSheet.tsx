@@ -30,7 +30,7 @@ export function ListsSheet({ request, onClose }: ListsSheetProps): ReactElement 
 
   switch (request.kind) {
     case 'listMenu':
-      return <ListMenu listKey={request.listKey} onClose={onClose} />;
+      return <ListMenu key={request.listKey} listKey={request.listKey} onClose={onClose} />;
     case 'directoryMenu':
       return <DirectoryMenu path={request.path} onClose={onClose} />;
     case 'newList':
