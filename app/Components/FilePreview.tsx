@@ -1,19 +1,18 @@
 import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ListFile, Task } from '@Domain/list';
-import { sortOpenTasksFirst } from '@Domain/listMarkdown';
+import { sortOpenTasksFirst } from '@Domain/taskSort';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
 import { getText } from '@Locales/getText';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from './BackButton';
-import { Chip } from './Chip';
 import { FileSummaryCard } from './FileSummaryCard';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenLayout } from './ScreenLayout';
 import { ScreenList } from './ScreenList';
-import { SectionHeader } from './SectionHeader';
 import { TaskPreviewCard } from './TaskPreviewCard';
+import { TaskSectionHeader } from './TaskSectionHeader';
 
 type PreviewItem = ListFile | Task;
 
@@ -39,11 +38,10 @@ function listPreviewItems(lists: ListFile[]): PreviewItem[] {
 }
 
 function renderItem({ item }: { item: PreviewItem }): ReactElement {
-  if (!isList(item)) return <TaskPreviewCard task={item} />;
-  const countText = getText('common.taskCount', { count: item.tasks.length });
+  if (isList(item)) return <TaskSectionHeader title={item.name} taskCount={item.tasks.length} />;
   return (
-    <View style={styles.listHeading}>
-      <SectionHeader title={item.name} trailing={<Chip label={countText} />} />
+    <View style={styles.row}>
+      <TaskPreviewCard task={item} />
     </View>
   );
 }
@@ -82,7 +80,7 @@ export function FilePreview({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: CARD_GAP },
-  listHeading: { marginTop: CARD_GAP },
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  row: { paddingBottom: CARD_GAP },
   actions: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, borderTopWidth: 1 },
 });

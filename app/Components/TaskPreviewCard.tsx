@@ -1,4 +1,4 @@
-import { CARD_GAP, RADIUS } from '@Constants/layout';
+import { RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Task } from '@Domain/list';
 import { getText } from '@Locales/getText';
@@ -27,6 +27,7 @@ export function TaskPreviewCard({ task }: { task: Task }): ReactElement {
           weight="medium"
           isSecondary={done}
           numberOfLines={3}
+          style={done && styles.doneTitle}
         >
           {title}
         </AppText>
@@ -48,11 +49,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    marginTop: CARD_GAP,
     padding: 12,
     borderRadius: RADIUS.card,
   },
   bullet: { width: 8, height: 8, margin: 6, borderRadius: RADIUS.pill },
   texts: { flex: 1, gap: 4 },
+  doneTitle: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 });

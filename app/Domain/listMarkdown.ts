@@ -2,6 +2,7 @@ import { escapeBlockMarker } from './import/markdownOutline';
 import { sortByOrder } from './itemOrder';
 import type { ListFile, Subtask, Task } from './list';
 import { getNotesText } from './notes';
+import { sortOpenTasksFirst } from './taskSort';
 
 // URLs match so that they stay unescaped. An underscore inside a word is not markup.
 const URL_OR_MARKUP_PATTERN = /(https?:\/\/\S+|www\.\S+)|[\\`*[\]<~]|&(?=#?\w+;)|\b_+|_+\b/g;
@@ -23,10 +24,6 @@ function formatNotes(notesHtml: string): string[] {
 }
 
 /** Returns the open tasks and then the completed ones, each in manual order. */
-export function sortOpenTasksFirst(tasks: Task[]): Task[] {
-  return sortByOrder(tasks).sort((first, second) => Number(first.done) - Number(second.done));
-}
-
 /** Formats a list as a GitHub-flavored Markdown checklist, with notes as quotes. */
 export function formatListMarkdown(
   { name, tasks }: Pick<ListFile, 'name' | 'tasks'>,

@@ -1,5 +1,5 @@
 import { getDueTimestamp } from './dueAt';
-import { compareByOrder } from './itemOrder';
+import { compareByOrder, sortByOrder } from './itemOrder';
 import type { Task } from './list';
 import { compareText } from './textOrder';
 
@@ -37,3 +37,7 @@ export const TASK_COMPARATORS: Record<TaskSort, TaskComparator> = {
 };
 
 export const compareByLatestDone = createKeyComparator((task) => -getDoneTimestamp(task));
+
+export function sortOpenTasksFirst(tasks: Task[]): Task[] {
+  return sortByOrder(tasks).sort((first, second) => Number(first.done) - Number(second.done));
+}

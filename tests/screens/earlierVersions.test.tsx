@@ -2,6 +2,7 @@ import { openEarlierVersions } from '@Persistence/AppStorage/earlierVersions';
 import { screen } from '@testing-library/react-native';
 import { createList, createTasks } from '../support/listFixtures';
 import { getRowSubtitle, renderLists } from '../support/listsDriver';
+import { advanceTime } from '../support/renderApp';
 
 const VERSION_NAME = 'Today 09:41';
 const OPEN_VERSIONS = ['Options for Kitchen', 'Earlier versions'];
@@ -46,6 +47,17 @@ it('restores a version to the file', async () => {
   expect((await app.readSavedList('Kitchen.sheaf')).tasks).toMatchObject([
     { title: 'Sand the door' },
   ]);
+});
+
+it('stays on the list when a slow restore ends after the user went back', async () => {
+  const app = await renderWithVersion();
+  await app.pressButtons('Kitchen', 'List options', 'Earlier versions', VERSION_NAME);
+  app.files.behavior.writeDelayMs = 5000;
+
+  await app.pressButtons('Restore this version', 'Close sheet', 'Back');
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: 'List options' })).toBeOnTheScreen();
 });
 
 it('restores the last readable content beside a file that has become unreadable', async () => {

@@ -1,13 +1,12 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { FieldError } from '@Components/FieldError';
+import { TaskPreviewCard } from '@Components/TaskPreviewCard';
 import { VirtualizedSheet } from '@Components/VirtualizedSheet';
-import { RADIUS } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
-import { useTheme } from '@Contexts/ThemeContext';
-import { compareByOrder } from '@Domain/itemOrder';
-import type { ListFile, ListKey, Task } from '@Domain/list';
+import type { ListFile, ListKey } from '@Domain/list';
 import type { EarlierVersion } from '@Domain/listRecovery';
+import { sortOpenTasksFirst } from '@Domain/taskSort';
 import { useAsyncAction } from '@Hooks/useAsyncAction';
 import { useIsContentHidden } from '@Hooks/useIsContentHidden';
 import { useReturnToLists } from '@Hooks/useReturnToLists';
@@ -15,11 +14,8 @@ import { useToday } from '@Hooks/useToday';
 import { formatInstant } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 export interface VersionPreview {
   version: EarlierVersion;
@@ -29,10 +25,6 @@ export interface VersionPreview {
 interface VersionPreviewSheetProps extends VersionPreview {
   listKey: ListKey;
   onClose: () => void;
-}
-
-function compareOpenFirst(first: Task, second: Task): number {
-  return Number(first.done) - Number(second.done) || compareByOrder(first, second);
 }
 
 export function VersionPreviewSheet({
@@ -47,13 +39,14 @@ export function VersionPreviewSheet({
   const today = useToday();
   const isHidden = useIsContentHidden(list);
   const { runAction, isPending, errorText } = useAsyncAction();
-  const tasks = useMemo(() => [...list.tasks].sort(compareOpenFirst), [list]);
+  const tasks = useMemo(() => sortOpenTasksFirst(list.tasks), [list]);
 
   useEffect(() => lock.retainAuthorization(list.id), [list.id, lock]);
 
   async function restoreVersion(): Promise<void> {
     const restoredKey = await library.restoreEarlierVersion(listKey, version.id);
     messages.showMessage(getText('recovery.versions.restored'));
+    if (!navigation.isFocused()) return;
     // An unreadable file is never replaced, so its version becomes a new list beside it.
     if (restoredKey === listKey) navigation.goBack();
     else returnToLists();
@@ -65,7 +58,7 @@ export function VersionPreviewSheet({
       title={formatInstant(new Date(version.savedAt), today)}
       items={tasks}
       getItemKey={(task) => task.id}
-      renderItem={(task) => <TaskPreview task={task} />}
+      renderItem={(task) => <TaskPreviewCard task={task} />}
       onClose={onClose}
     >
       <AppText isSecondary>
@@ -83,29 +76,3 @@ export function VersionPreviewSheet({
     </VirtualizedSheet>
   );
 }
-
-function TaskPreview({ task }: { task: Task }): ReactElement {
-  const { colors } = useTheme();
-  const Icon = task.done ? Check : Minus;
-  return (
-    <View style={[styles.task, { backgroundColor: colors.surface }]}>
-      <Icon size={16} color={task.done ? colors.accent : colors.textSecondary} />
-      <AppText isSecondary={task.done} style={[styles.title, task.done && styles.doneTitle]}>
-        {task.title}
-      </AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  task: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-    borderRadius: RADIUS.card,
-  },
-  title: { flex: 1 },
-  doneTitle: { textDecorationLine: 'line-through' },
-});
