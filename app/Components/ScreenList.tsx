@@ -1,10 +1,12 @@
 import { SCREEN_MARGIN } from '@Constants/layout';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, RefAttributes } from 'react';
 
 /** The virtualized counterpart of ScreenScrollView. */
-export function ScreenList<Item>(listProps: FlashListProps<Item>): ReactElement {
+export function ScreenList<Item>(
+  listProps: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
     <FlashList

@@ -1,3 +1,4 @@
+import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresContext';
 import type { ListFile, ListKey } from '@Domain/list';
 import type { ListContent } from '@Domain/listContent';
@@ -6,6 +7,7 @@ import { getText } from '@Locales/getText';
 import type { DocumentsState } from '@Stores/documentsStore';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const READ_BATCH_SIZE = 50;
 
@@ -18,17 +20,24 @@ function getLoadedLists({ documents }: DocumentsState): KeyedList[] {
   );
 }
 
-/** Reads the memoized `entries` in batches and follows later edits. Omits a list that is locked. */
+/**
+ * Reads the memoized `entries` in batches and follows later edits, but only while the caller's
+ * screen is focused. Omits a list that is locked.
+ */
 export function useListContents(entries: ListEntry[]): {
   contents: ListContent[];
   isLoading: boolean;
 } {
+  const { lifecycle } = useServices();
   const { documents, library, messages } = useStores();
+  const isFocused = useIsScreenFocused();
   const isScanning = useStore(library, (state) => state.status === 'loading');
   const [listsByKey, setListsByKey] = useState(() => new Map<ListKey, ListFile | null>());
-  const [readEntries] = useState(() => new WeakSet<ListEntry>());
+  // The entry of each list when it was last read. A list with another entry, or none, is read again.
+  const [readEntries, setReadEntries] = useState(() => new Map<ListKey, ListEntry>());
 
   useEffect(() => {
+    if (!isFocused) return;
     let isCanceled = false;
 
     async function readEntry({ key, name }: ListEntry): Promise<KeyedList> {
@@ -41,12 +50,12 @@ export function useListContents(entries: ListEntry[]): {
     }
 
     async function readChangedEntries(): Promise<void> {
-      const changedEntries = entries.filter((entry) => !readEntries.has(entry));
+      const changedEntries = entries.filter((entry) => readEntries.get(entry.key) !== entry);
       while (changedEntries.length > 0) {
         const batch = changedEntries.splice(0, READ_BATCH_SIZE);
         const keyedLists = await Promise.all(batch.map(readEntry));
         if (isCanceled) return;
-        batch.forEach((entry) => readEntries.add(entry));
+        batch.forEach((entry) => readEntries.set(entry.key, entry));
         setListsByKey((lists) => new Map([...lists, ...keyedLists]));
       }
     }
@@ -55,14 +64,25 @@ export function useListContents(entries: ListEntry[]): {
     return () => {
       isCanceled = true;
     };
-  }, [documents, messages, entries, readEntries]);
+  }, [documents, messages, entries, readEntries, isFocused]);
 
   useEffect(
     () =>
-      documents.subscribe((state) =>
-        setListsByKey((lists) => new Map([...lists, ...getLoadedLists(state)])),
-      ),
-    [documents],
+      documents.subscribe((state) => {
+        const loadedLists = getLoadedLists(state);
+        if (isFocused) setListsByKey((lists) => new Map([...lists, ...loadedLists]));
+        else loadedLists.forEach(([listKey]) => readEntries.delete(listKey));
+      }),
+    [documents, readEntries, isFocused],
+  );
+
+  // An edit on another device, such as a new title, can leave the list's entry unchanged.
+  useEffect(
+    () =>
+      lifecycle.subscribeToPhase((phase) => {
+        if (phase === 'active') setReadEntries(new Map());
+      }),
+    [lifecycle],
   );
 
   return useMemo(() => {

@@ -69,3 +69,21 @@ it('shows an edit after returning from a result', async () => {
 
   expect(screen.getByRole('button', { name: 'Buy paints, Kitchen' })).toBeOnTheScreen();
 });
+
+it('shows a title that was edited outside while the app was in the background', async () => {
+  const { files, setAppPhase } = await searchFor('paint');
+  await setAppPhase('background');
+
+  files.putFile('Kitchen.sheaf', files.getFileText('Kitchen.sheaf').replace('Buy', 'Return'));
+  await setAppPhase('active');
+
+  expect(await screen.findByRole('button', { name: 'Return paint, Kitchen' })).toBeOnTheScreen();
+});
+
+it('completes a result in its file', async () => {
+  const { user, readSavedList } = await searchFor('paint');
+
+  await user.press(await screen.findByRole('checkbox', { name: 'Buy paint' }));
+
+  expect((await readSavedList('Kitchen.sheaf')).tasks[0].done).toBe(true);
+});

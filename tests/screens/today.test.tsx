@@ -57,6 +57,15 @@ it('completes a task in its file', async () => {
   expect(getTaskTitles()).toEqual(['Buy paint']);
 });
 
+it('keeps a completed task in position while its checkbox fills', async () => {
+  const { user } = await openToday();
+
+  await user.press(screen.getByRole('checkbox', { name: 'Send draft' }));
+  await advanceTime(100);
+
+  expect(screen.getByRole('checkbox', { name: 'Send draft' })).toBeChecked();
+});
+
 it('opens a task', async () => {
   const { pressButton } = await openToday();
 

@@ -3,16 +3,24 @@ import { EmptyState } from '@Components/EmptyState';
 import { ScreenLayout } from '@Components/ScreenLayout';
 import { ScreenList } from '@Components/ScreenList';
 import { Spinner } from '@Components/Spinner';
-import { useStores } from '@Contexts/StoresContext';
-import { searchLists } from '@Domain/search';
+import { searchLists, type SearchResult } from '@Domain/search';
 import { parseSearchTerms } from '@Domain/searchText';
 import { useBrowsableLists } from '@Hooks/useBrowsableLists';
 import { useListContents } from '@Hooks/useListContents';
+import { useTaskToggle } from '@Hooks/useTaskToggle';
 import { getText } from '@Locales/getText';
+import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
+import {
+  memo,
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ResultCard } from './Components/ResultCard';
 import { SearchBar } from './Components/SearchBar';
 
@@ -28,21 +36,33 @@ export function SearchScreen(): ReactElement {
 }
 
 const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactElement {
-  const allEntries = useStore(useStores().library, (state) => state.entries);
-  const { contents, isLoading } = useListContents(useBrowsableLists().entries);
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const { entries, allEntries } = useBrowsableLists();
+  const { contents, isLoading } = useListContents(entries);
   const terms = useMemo(() => parseSearchTerms(query), [query]);
   const results = useMemo(
     () => searchLists(allEntries, contents, terms),
     [allEntries, contents, terms],
   );
+  const { displayedRows, getDisplayedTask, toggleTask } = useTaskToggle(results);
   const isSearching = isLoading && terms.length > 0;
   const emptyTextGroup = terms.length === 0 ? 'search.start' : 'search.noResults';
 
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
   return (
     <ScreenList
-      data={results}
+      ref={listRef}
+      data={displayedRows}
       keyExtractor={({ entry, task }) => `${entry.key}/${task?.id}`}
-      renderItem={({ item }) => <ResultCard result={item} terms={terms} />}
+      renderItem={({ item: { entry, task } }) => (
+        <ResultCard
+          entry={entry}
+          task={task && getDisplayedTask(task)}
+          terms={terms}
+          onToggle={toggleTask}
+        />
+      )}
       ListHeaderComponent={
         results.length === 0 ? null : (
           <AppText variant="label" isSecondary aria-live="polite" style={styles.status}>
@@ -52,11 +72,13 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
       }
       ListEmptyComponent={
         isSearching ? null : (
-          <EmptyState
-            badgeIcon={Search}
-            title={getText(`${emptyTextGroup}.title`)}
-            description={getText(`${emptyTextGroup}.description`)}
-          />
+          <View style={styles.emptyState}>
+            <EmptyState
+              badgeIcon={Search}
+              title={getText(`${emptyTextGroup}.title`)}
+              description={getText(`${emptyTextGroup}.description`)}
+            />
+          </View>
         )
       }
       ListFooterComponent={isSearching ? <Spinner style={styles.status} /> : null}
@@ -64,4 +86,8 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
   );
 });
 
-const styles = StyleSheet.create({ status: { paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  status: { paddingVertical: 8 },
+  // Not centered, because the keyboard covers the lower half of the screen.
+  emptyState: { paddingTop: 32 },
+});

@@ -5,6 +5,7 @@ import { ScreenLayout } from '@Components/ScreenLayout';
 import { ScreenList } from '@Components/ScreenList';
 import type { AgendaRow } from '@Domain/agendaRows';
 import { useBrowsableLists } from '@Hooks/useBrowsableLists';
+import { useTaskToggle } from '@Hooks/useTaskToggle';
 import { useToday } from '@Hooks/useToday';
 import { getText } from '@Locales/getText';
 import { type ReactElement, useState } from 'react';
@@ -27,18 +28,25 @@ export function TodayScreen(): ReactElement {
   const selectedDate = pickedDate < today ? today : pickedDate;
   const date = hasDatedTasks || hadDatedTasks ? selectedDate : null;
   const { rows, isLoading } = useAgendaRows(date);
+  const { displayedRows, getDisplayedTask, toggleTask } = useTaskToggle(rows);
 
   function renderRow({ item: row }: { item: AgendaRow }): ReactElement {
     if (row.kind !== 'task') return <AgendaHeader row={row} />;
-    const listName = date === null ? undefined : row.entry.name;
-    return <AgendaTask listKey={row.entry.key} listName={listName} task={row.task} />;
+    return (
+      <AgendaTask
+        listKey={row.entry.key}
+        listName={date === null ? undefined : row.entry.name}
+        task={getDisplayedTask(row.task)}
+        onToggle={toggleTask}
+      />
+    );
   }
 
   return (
     <ScreenLayout>
       <ScreenHeader title={getText('today.title')} leading={<BackButton />} />
       <ScreenList
-        data={rows}
+        data={displayedRows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={renderRow}

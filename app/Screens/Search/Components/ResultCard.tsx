@@ -3,12 +3,12 @@ import { Checkbox } from '@Components/Checkbox';
 import { ListTile } from '@Components/ListTile';
 import { Touchable } from '@Components/Touchable';
 import { CARD_GAP, MIN_HIT_SIZE, RADIUS } from '@Constants/layout';
-import { useStores } from '@Contexts/StoresContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import type { ListKey, Task } from '@Domain/list';
 import { findTaskExcerpt, type SearchResult } from '@Domain/search';
 import { useOpenList } from '@Hooks/useOpenList';
 import { getText } from '@Locales/getText';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HighlightedText } from './HighlightedText';
 
@@ -19,18 +19,21 @@ function getCaption({ entry, task }: SearchResult): string {
   return task.done ? getText('search.doneInList', { name: entry.name }) : entry.name;
 }
 
-interface ResultCardProps {
-  result: SearchResult;
+interface ResultCardProps extends SearchResult {
   terms: string[];
+  onToggle: (listKey: ListKey, task: Task) => void;
 }
 
-export function ResultCard({ result, terms }: ResultCardProps): ReactElement {
-  const { tasks } = useStores();
+export const ResultCard = memo(function ResultCard({
+  entry,
+  task,
+  terms,
+  onToggle,
+}: ResultCardProps): ReactElement {
   const { colors } = useTheme();
   const { openList, openTask } = useOpenList();
-  const { entry, task } = result;
   const title = task?.title ?? entry.name;
-  const caption = getCaption(result);
+  const caption = getCaption({ entry, task });
   const excerpt = task && findTaskExcerpt(task, terms);
 
   return (
@@ -40,7 +43,7 @@ export function ResultCard({ result, terms }: ResultCardProps): ReactElement {
           <Checkbox
             label={title}
             isChecked={task.done}
-            onChange={(isDone) => tasks.setTaskDone(entry.key, task.id, isDone)}
+            onChange={() => onToggle(entry.key, task)}
           />
         ) : (
           <ListTile entry={entry} size={TILE_SIZE} />
@@ -52,7 +55,12 @@ export function ResultCard({ result, terms }: ResultCardProps): ReactElement {
         onPress={() => (task ? openTask(entry.key, task.id) : openList(entry.key))}
         style={styles.texts}
       >
-        <AppText weight="medium" numberOfLines={3}>
+        <AppText
+          weight="medium"
+          isSecondary={task?.done}
+          numberOfLines={3}
+          style={task?.done && styles.doneTitle}
+        >
           <HighlightedText text={title} terms={terms} />
         </AppText>
         {excerpt && (
@@ -67,7 +75,7 @@ export function ResultCard({ result, terms }: ResultCardProps): ReactElement {
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
@@ -80,4 +88,5 @@ const styles = StyleSheet.create({
   },
   leading: { width: MIN_HIT_SIZE, alignItems: 'center' },
   texts: { flex: 1, gap: 2, paddingVertical: 12, paddingRight: 14 },
+  doneTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,4 @@
-import { AppText } from '@Components/AppText';
-import { SectionHeader } from '@Components/SectionHeader';
+import { TaskSectionHeader } from '@Components/TaskSectionHeader';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { HeaderRow } from '@Domain/agendaRows';
 import type { CalendarDate } from '@Domain/calendarDate';
@@ -17,14 +16,10 @@ export function AgendaHeader({ row }: { row: HeaderRow }): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
   return (
-    <SectionHeader
+    <TaskSectionHeader
       title={getHeaderTitle(row, today)}
       color={row.kind === 'overdueHeader' ? colors.danger : undefined}
-      trailing={
-        <AppText variant="caption" isSecondary>
-          {getText('common.taskCount', { count: row.taskCount })}
-        </AppText>
-      }
+      taskCount={row.taskCount}
     />
   );
 }

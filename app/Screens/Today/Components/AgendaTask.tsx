@@ -17,12 +17,14 @@ interface AgendaTaskProps {
   /** Omitted under a header that names the list. */
   listName?: string;
   task: Task;
+  onToggle: (listKey: ListKey, task: Task) => void;
 }
 
 export const AgendaTask = memo(function AgendaTask({
   listKey,
   listName,
   task,
+  onToggle,
 }: AgendaTaskProps): ReactElement {
   const { tasks, messages } = useStores();
   const { openTask } = useOpenList();
@@ -44,7 +46,7 @@ export const AgendaTask = memo(function AgendaTask({
         task={task}
         caption={listName}
         onPress={() => openTask(listKey, id)}
-        onToggle={(isDone) => tasks.setTaskDone(listKey, id, isDone)}
+        onToggle={() => onToggle(listKey, task)}
         trailing={
           canPostpone && (
             <IconButton

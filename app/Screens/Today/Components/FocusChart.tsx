@@ -60,6 +60,7 @@ interface DayColumnProps {
 
 function DayColumn({ date, seconds, maxSeconds }: DayColumnProps): ReactElement {
   const { colors } = useTheme();
+  const isToday = date === useToday();
   const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * seconds) / maxSeconds);
   const backgroundColor = seconds === 0 ? colors.surfaceRaised : colors.accent;
   return (
@@ -70,8 +71,8 @@ function DayColumn({ date, seconds, maxSeconds }: DayColumnProps): ReactElement 
       style={styles.column}
     >
       <View style={[styles.bar, { height, backgroundColor }]} />
-      <AppText variant="micro" isSecondary>
-        {formatDate(date, 'weekdayInitial')}
+      <AppText variant="micro" weight={isToday ? 'bold' : 'medium'} isSecondary={!isToday}>
+        {formatDate(date, 'weekday')}
       </AppText>
     </View>
   );
