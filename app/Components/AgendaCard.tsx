@@ -2,12 +2,13 @@ import { applyOpacity } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
 import { buildAgendaOverview } from '@Domain/agenda';
 import { useBrowsableLists } from '@Hooks/useBrowsableLists';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useToday } from '@Hooks/useToday';
 import { describeAgenda } from '@Locales/describeAgenda';
 import { formatDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { GradientCard } from './GradientCard';
 import { ProgressRing } from './ProgressRing';
@@ -15,6 +16,8 @@ import { Touchable } from './Touchable';
 
 /** A larger total does not fit the ring as a fraction, so it shows as a percentage. */
 const MAX_FRACTION_TOTAL = 99;
+/** In a narrower window, a headline of the display size wraps beside the ring. */
+const MIN_DISPLAY_WIDTH = 360;
 
 function formatProgress(doneCount: number, totalCount: number): string {
   if (totalCount <= MAX_FRACTION_TOTAL) return `${doneCount}/${totalCount}`;
@@ -25,6 +28,9 @@ function formatProgress(doneCount: number, totalCount: number): string {
 export function AgendaCard({ onPress }: { onPress?: () => void }): ReactElement {
   const color = useTheme().colors.onPrimary;
   const today = useToday();
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const headlineVariant = width < MIN_DISPLAY_WIDTH ? 'header' : 'display';
   const { summaries } = useBrowsableLists();
   const overview = useMemo(() => buildAgendaOverview(summaries, today), [summaries, today]);
   const { headline, detail, doneCount, totalCount } = describeAgenda(overview, today);
@@ -33,14 +39,14 @@ export function AgendaCard({ onPress }: { onPress?: () => void }): ReactElement 
     <GradientCard style={styles.card}>
       <View style={styles.texts}>
         <AppText color={color}>{formatDate(today, 'long')}</AppText>
-        <AppText variant="display" color={color}>
+        <AppText variant={headlineVariant} weight="bold" color={color}>
           {headline}
         </AppText>
         <AppText variant="caption" color={color} numberOfLines={1} ellipsizeMode="middle">
           {detail}
         </AppText>
       </View>
-      {totalCount > 0 && (
+      {totalCount > 0 && !isLargeText && (
         <ProgressRing
           progress={doneCount / totalCount}
           size={68}

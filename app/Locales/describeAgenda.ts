@@ -15,6 +15,7 @@ interface AgendaDescription {
 function describeNextTask(task: DatedTask, today: CalendarDate): string {
   const title = task.title ?? '';
   if (task.dueAt === today) return getText('today.nextTask', { title });
+  if (getDueDate(task.dueAt) < today) return getText('today.overdueTask', { title });
   const time = getDueDate(task.dueAt) === today ? getDueTime(task.dueAt) : null;
   const date = time === null ? formatDueAt(task.dueAt, today) : formatTime(time);
   return getText('today.nextTaskWithDate', { title, date });
@@ -31,8 +32,9 @@ export function describeAgenda(overview: AgendaOverview, today: CalendarDate): A
       totalCount: taskCount,
     };
   }
+  const isAllDone = dueTaskCount === 0 && doneTodayCount > 0;
   return {
-    headline: getText('today.dueCount', { count: dueTaskCount }),
+    headline: getText(isAllDone ? 'today.allDone' : 'today.dueCount', { count: dueTaskCount }),
     detail: describeNextTask(nextTask, today),
     doneCount: doneTodayCount,
     totalCount: doneTodayCount + dueTaskCount,

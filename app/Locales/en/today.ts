@@ -1,14 +1,16 @@
 export const today = {
   title: 'Today',
   dueCount: { zero: 'Nothing due today', one: '1 task today', other: '%{count} tasks today' },
+  allDone: 'All done today',
   openCount: { zero: 'No open tasks', one: '1 open task', other: '%{count} open tasks' },
   openListCount: {
-    zero: 'Add one with the plus button',
+    zero: 'Add one with the + button',
     one: 'In 1 list',
     other: 'In %{count} lists',
   },
   nextTask: 'Next: %{title}',
   nextTaskWithDate: 'Next: %{title}, %{date}',
+  overdueTask: 'Overdue: %{title}',
   overdue: 'Overdue',
   week: 'Coming days',
   postpone: 'Move “%{title}” to tomorrow',
