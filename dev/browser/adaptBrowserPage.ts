@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 const PAGE_CSS = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
+  /* A browser scrolls a sheet's container to reveal a focused field, unless it is clipped. */
+  [aria-label='Close sheet'] + div { overflow: clip !important; }
   * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
   @media (min-width: 560px) {
     body { display: flex; align-items: center; justify-content: center; background: #8b8e93; }
@@ -13,10 +15,6 @@ const PAGE_CSS = `
 /** Shows the app at phone width, and adds what react-native-web lacks. */
 export function adaptBrowserPage(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
-  // Focusing a field in a sheet that is still sliding in would scroll the sheet's container.
-  HTMLInputElement.prototype.focus = function focusWithoutScroll() {
-    HTMLElement.prototype.focus.call(this, { preventScroll: true });
-  };
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 }
