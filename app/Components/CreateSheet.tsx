@@ -2,7 +2,6 @@ import { CARD_GAP } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
 import type { ListEntry } from '@Domain/listEntry';
 import { ROOT_PATH } from '@Domain/path';
-import { useImportFile } from '@Hooks/useImportFile';
 import { useOpenList } from '@Hooks/useOpenList';
 import { useTrackerLimit } from '@Hooks/useTrackerLimit';
 import { getText } from '@Locales/getText';
@@ -103,7 +102,7 @@ function CreateChoices(props: CreateChoicesProps): ReactElement {
   const { onSelectStep, onClose } = props;
   const navigation = useNavigation();
   const checkTrackerLimit = useTrackerLimit();
-  const importFile = useImportFile();
+  const { receivedFiles } = useStores();
 
   function selectStepOnTab(step: CreateStep, tabName: keyof TabParams): void {
     navigation.navigate('Tabs', { screen: tabName });
@@ -112,7 +111,7 @@ function CreateChoices(props: CreateChoicesProps): ReactElement {
 
   function pickImportFile(): void {
     onClose();
-    importFile();
+    receivedFiles.pickFile();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useImportFile } from '@Hooks/useImportFile';
+import { useStores } from '@Contexts/StoresContext';
 import { describeError } from '@Locales/describeError';
 import { getText } from '@Locales/getText';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -9,7 +9,7 @@ import { ListPlaceholder } from './ListPlaceholders';
 
 /** A whole screen that says why a picked or received file cannot be used. */
 export function RejectedFile({ title, error }: { title: string; error: unknown }): ReactElement {
-  const importFile = useImportFile();
+  const { receivedFiles } = useStores();
   return (
     <ListPlaceholder>
       <EmptyState
@@ -18,7 +18,7 @@ export function RejectedFile({ title, error }: { title: string; error: unknown }
         title={title}
         description={describeError(error)}
       >
-        <Button label={getText('files.received.chooseAnother')} onPress={() => importFile()} />
+        <Button label={getText('files.received.chooseAnother')} onPress={receivedFiles.pickFile} />
       </EmptyState>
     </ListPlaceholder>
   );

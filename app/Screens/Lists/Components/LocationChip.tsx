@@ -2,6 +2,7 @@ import { Chip } from '@Components/Chip';
 import { Touchable } from '@Components/Touchable';
 import { MIN_HIT_SIZE } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useIsAppLocation } from '@Hooks/useIsAppLocation';
 import { useLocationName } from '@Hooks/useLocationName';
 import { getText } from '@Locales/getText';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -9,7 +10,6 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsAppLocation } from '../hooks/useIsAppLocation';
 import type { OpenSheetProps } from './ListsSheet';
 
 export function LocationChip({ onOpenSheet }: OpenSheetProps): ReactElement {
