@@ -17,6 +17,22 @@ it('completes a task in a list that is not open', async () => {
   expect(getSavedList('Garden.sheaf').tasks).toMatchObject([{ done: true }]);
 });
 
+it.each([
+  [undefined, 'Task completed'],
+  ['daily', 'Done. Next: Tomorrow'],
+] as const)(
+  'completes a task with repeat=%s with the message "%s"',
+  async (repeat, expectedText) => {
+    jest.setSystemTime(new Date(2027, 0, 9, 12));
+    const dueTask = createTask({ dueAt: '2027-01-09', repeat });
+    const { tasks, kitchenKey, messages } = await createTasksHarness([dueTask]);
+
+    tasks.setTaskDone(kitchenKey, dueTask.id, true);
+
+    expect(messages.getState().message.text).toBe(expectedText);
+  },
+);
+
 it('shows a message when an edit is rejected', async () => {
   const { tasks, kitchenKey, messages } = await createTasksHarness([]);
 

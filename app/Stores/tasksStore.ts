@@ -1,10 +1,12 @@
+import { type CalendarDate, toCalendarDate } from '@Domain/calendarDate';
 import { createId } from '@Domain/id';
 import { findItemIndex } from '@Domain/itemEdits';
-import { buildTask, type ListFile, type ListKey } from '@Domain/list';
+import { buildTask, type ListFile, type ListKey, type Task } from '@Domain/list';
 import { toLockableContent } from '@Domain/listLock';
-import { completeTask, reopenTask } from '@Domain/repeatingTask';
+import { buildNextOccurrence, completeTask, reopenTask } from '@Domain/repeatingTask';
 import {
   addTask,
+  findTask,
   insertTask,
   removeTask,
   type ReorderTarget,
@@ -12,6 +14,7 @@ import {
   type TaskUpdate,
   updateTask,
 } from '@Domain/taskEdits';
+import { formatDueAt } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import type { DocumentsStore } from './documentsStore';
 import type { LibraryStore } from './libraryStore';
@@ -49,6 +52,13 @@ interface Dependencies {
   messages: MessageStore;
 }
 
+function describeCompletion(task: Task, today: CalendarDate): string {
+  const nextDueAt = buildNextOccurrence(task, today)?.dueAt;
+  return nextDueAt
+    ? getText('listDetail.messages.occurrenceCompleted', { date: formatDueAt(nextDueAt, today) })
+    : getText('listDetail.messages.taskCompleted');
+}
+
 export function createTasksStore({ documents, library, lock, messages }: Dependencies): TasksStore {
   const removeListeners = new Set<RemoveListener>();
 
@@ -70,10 +80,15 @@ export function createTasksStore({ documents, library, lock, messages }: Depende
       editList(listKey, (list) => reopenTask(list, taskId));
       return;
     }
-    editList(listKey, (list) => completeTask(list, taskId, new Date()));
-    messages.showUndo(getText('listDetail.messages.taskCompleted'), () =>
-      setTaskDone(listKey, taskId, false),
-    );
+    editList(listKey, (list) => {
+      const task = findTask(list, taskId);
+      if (!task) return list;
+      const now = new Date();
+      messages.showUndo(describeCompletion(task, toCalendarDate(now)), () =>
+        setTaskDone(listKey, taskId, false),
+      );
+      return completeTask(list, taskId, now);
+    });
   }
 
   function deleteTask(listKey: ListKey, taskId: string): void {

@@ -44,15 +44,20 @@ export const listDetail = {
   lock: 'Lock list',
   unlock: 'Unlock list',
   quadrants: {
-    urgentImportant: { title: 'Do now', description: 'Urgent and important' },
+    urgentImportant: {
+      title: 'Do now',
+      description: 'Urgent and important',
+      shortDescription: 'Urgent, important',
+    },
     important: { title: 'Plan', description: 'Important' },
     urgent: { title: 'Fit in', description: 'Urgent' },
     neither: { title: 'Later', description: 'Neither' },
-    empty: 'Hold a task and\ndrag it here',
+    empty: 'Hold a task and drag it here',
     moveTo: 'Move to %{quadrant}',
   },
   messages: {
     taskCompleted: 'Task completed',
+    occurrenceCompleted: 'Done. Next: %{date}',
     taskDeleted: 'Task deleted',
     subtaskDeleted: 'Subtask deleted',
     editFailed: "Can't change this list",
