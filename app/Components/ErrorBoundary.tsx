@@ -1,6 +1,7 @@
+import { useServices } from '@Contexts/ServicesContext';
 import { getText } from '@Locales/getText';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode, useEffect } from 'react';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -32,22 +33,38 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override render(): ReactNode {
     const { errorText } = this.state;
     if (errorText === null) return this.props.children;
-    return (
-      <ScreenLayout>
-        <ScreenScrollView>
-          <EmptyState
-            icon={TriangleAlert}
-            hueId="amber"
-            title={getText('common.crash.title')}
-            description={getText('common.crash.description')}
-          >
-            <Button label={getText('common.crash.action')} onPress={this.resetError} />
-          </EmptyState>
-          <AppText selectable variant="caption" isSecondary isCentered numberOfLines={4}>
-            {errorText}
-          </AppText>
-        </ScreenScrollView>
-      </ScreenLayout>
-    );
+    return <ErrorScreen errorText={errorText} onReset={this.resetError} />;
   }
+}
+
+interface ErrorScreenProps {
+  errorText: string;
+  onReset: () => void;
+}
+
+function ErrorScreen({ errorText, onReset }: ErrorScreenProps): ReactElement {
+  const { splashScreen } = useServices();
+
+  // The splash is still visible when the error comes from the first screen.
+  useEffect(() => {
+    void splashScreen.hideSplash();
+  }, [splashScreen]);
+
+  return (
+    <ScreenLayout>
+      <ScreenScrollView>
+        <EmptyState
+          icon={TriangleAlert}
+          hueId="amber"
+          title={getText('common.crash.title')}
+          description={getText('common.crash.description')}
+        >
+          <Button label={getText('common.crash.action')} onPress={onReset} />
+        </EmptyState>
+        <AppText selectable variant="caption" isSecondary isCentered numberOfLines={4}>
+          {errorText}
+        </AppText>
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
 }

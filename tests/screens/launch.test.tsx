@@ -1,6 +1,8 @@
+import * as listDetailModule from '@Screens/ListDetail/ListDetailScreen';
 import { screen } from '@testing-library/react-native';
+import { waitForever } from '../../dev/stepRunner';
 import { createList, createTasks } from '../support/listFixtures';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const lists = [createList({ tasks: createTasks(['Buy paint']) })];
 
@@ -31,6 +33,35 @@ it('opens Lists when the last list is gone', async () => {
   await renderApp({ lists, settings: { lastListPath: 'Garden.sheaf' } });
 
   expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
+});
+
+it('opens Lists when the read of the last list does not finish', async () => {
+  await renderApp({
+    lists,
+    location: 'cloud',
+    settings: { lastListPath: 'Kitchen.sheaf' },
+    prepareFakes: (fakes) => {
+      fakes.storage.cloudFiles.readText = waitForever;
+    },
+  });
+
+  await advanceTime(3000);
+
+  expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
+});
+
+it('hides the splash after a rendering error in the first screen', async () => {
+  const failingScreen = jest.spyOn(listDetailModule, 'ListDetailScreen').mockImplementation(() => {
+    throw new Error('Forced rendering failure');
+  });
+  // React logs each error that a boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  const { fakes } = await renderApp({ lists, settings: { lastListPath: 'Kitchen.sheaf' } });
+  consoleError.mockRestore();
+  failingScreen.mockRestore();
+
+  expect(fakes.splashScreen.isSplashVisible()).toBe(false);
 });
 
 it('offers a way back to Lists after a rendering error', async () => {
