@@ -6,6 +6,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
+beforeEach(() => jest.clearAllMocks());
+
 it.each([
   [true, activateKeepAwakeAsync],
   [false, deactivateKeepAwake],
@@ -13,4 +15,12 @@ it.each([
   await createDeviceKeepAwake().setScreenAwake(isAwake);
 
   expect(expectedFunction).toHaveBeenCalledWith('timer');
+});
+
+it('releases the tag of a destroyed activity before it activates', async () => {
+  await createDeviceKeepAwake().setScreenAwake(true);
+
+  const [deactivateOrder] = jest.mocked(deactivateKeepAwake).mock.invocationCallOrder;
+  const [activateOrder] = jest.mocked(activateKeepAwakeAsync).mock.invocationCallOrder;
+  expect(deactivateOrder).toBeLessThan(activateOrder);
 });

@@ -10,6 +10,7 @@ jest.mock('expo-screen-capture', () => ({
 }));
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   [true, { ios: 'enableAppSwitcherProtectionAsync', android: 'preventScreenCaptureAsync' }],
@@ -18,4 +19,15 @@ it.each([
   await createDeviceScreenPrivacy().setContentHidden(isHidden);
 
   expect(ScreenCapture[expectedFunctionNames[Platform.OS]]).toHaveBeenCalledTimes(1);
+});
+
+it('releases the key of a destroyed Android activity before it secures the window', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { allowScreenCaptureAsync, preventScreenCaptureAsync } = jest.mocked(ScreenCapture);
+
+  await createDeviceScreenPrivacy().setContentHidden(true);
+
+  const [allowOrder] = allowScreenCaptureAsync.mock.invocationCallOrder;
+  const [preventOrder] = preventScreenCaptureAsync.mock.invocationCallOrder;
+  expect(allowOrder).toBeLessThan(preventOrder);
 });

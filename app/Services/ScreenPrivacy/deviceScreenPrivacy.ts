@@ -16,8 +16,10 @@ function setAppSwitcherBlurred(isBlurred: boolean): Promise<void> {
 }
 
 // Sets FLAG_SECURE, which blanks the image in Android's recent apps and blocks screenshots.
-function setWindowSecure(isSecure: boolean): Promise<void> {
-  return isSecure ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+async function setWindowSecure(isSecure: boolean): Promise<void> {
+  if (!isSecure) return allowScreenCaptureAsync();
+  // A recreated activity loses the flag, but the library still holds its key and would skip the call.
+  await Promise.all([allowScreenCaptureAsync(), preventScreenCaptureAsync()]);
 }
 
 export function createDeviceScreenPrivacy(): ScreenPrivacy {
