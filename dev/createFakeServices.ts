@@ -10,7 +10,6 @@ import { createFakeKeyValueStore } from './fakeKeyValueStore';
 import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
 import { FakeNotesEditorView } from './FakeNotesEditorView';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
-import { createFakeQuickActions, type FakeQuickActions } from './fakeQuickActions';
 import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './fakeScreenPrivacy';
 import { createFakeSplashScreen, type FakeSplashScreen } from './fakeSplashScreen';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
@@ -25,7 +24,6 @@ export interface FakeServices extends Services {
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
   notifier: FakeNotifier;
-  quickActions: FakeQuickActions;
   screenPrivacy: FakeScreenPrivacy;
   splashScreen: FakeSplashScreen;
   storage: FakeStorage;
@@ -52,7 +50,6 @@ export function createFakeServices(): FakeServices {
       }),
     },
     notifier: createFakeNotifier(),
-    quickActions: createFakeQuickActions(),
     screenPrivacy: createFakeScreenPrivacy(),
     splashScreen: createFakeSplashScreen(),
     storage: createFakeStorage(),

@@ -68,11 +68,11 @@ function withShortcutsMetadata(config) {
 }
 
 /**
- * Declares `actions` in the app icon's long-press menu on both platforms.
+ * Declares `actions` in the app icon's long-press menu. Each opens its `url` as a deep link: through
+ * a static shortcut on Android, and through modules/quick-action-links on iOS.
  *
- * Android gets static shortcuts that open `url` as a deep link. The dynamic shortcuts of
- * expo-quick-actions report the launch action only when JavaScript starts, so a press would be
- * lost whenever a widget update had already started the process.
+ * The JavaScript API of expo-quick-actions loses the action that launches the app: on iOS under the
+ * scene life cycle, and on Android when a widget update has already started the process.
  */
 module.exports = function withQuickActions(config, { actions }) {
   const { backgroundColor } = config.android.adaptiveIcon;

@@ -11,7 +11,6 @@ import { createDeviceLifecycle } from './Lifecycle/deviceLifecycle';
 import { createDeviceLocalization } from './Localization/deviceLocalization';
 import { DeviceNotesEditorView } from './NotesEditor/DeviceNotesEditorView';
 import { createDeviceNotifier } from './Notifier/deviceNotifier';
-import { createDeviceQuickActions } from './QuickActions/deviceQuickActions';
 import { createDeviceScreenPrivacy } from './ScreenPrivacy/deviceScreenPrivacy';
 import type { Services } from './services';
 import { createDeviceSplashScreen } from './SplashScreen/deviceSplashScreen';
@@ -33,7 +32,6 @@ export function createDeviceServices(): Services {
     lifecycle: createDeviceLifecycle(),
     localization: createDeviceLocalization(),
     notifier: createDeviceNotifier(),
-    quickActions: createDeviceQuickActions(),
     screenPrivacy: createDeviceScreenPrivacy(),
     splashScreen: createDeviceSplashScreen(),
     storage: createDeviceStorage(keyValueStore),

@@ -11,7 +11,6 @@ import type { Lifecycle } from './Lifecycle/lifecycle';
 import type { Localization } from './Localization/localization';
 import type { NotesEditorView } from './NotesEditor/notesEditor';
 import type { Notifier } from './Notifier/notifier';
-import type { QuickActions } from './QuickActions/quickActions';
 import type { ScreenPrivacy } from './ScreenPrivacy/screenPrivacy';
 import type { SplashScreen } from './SplashScreen/splashScreen';
 import type { Storage } from './Storage/storage';
@@ -31,7 +30,6 @@ export interface Services {
   lifecycle: Lifecycle;
   localization: Localization;
   notifier: Notifier;
-  quickActions: QuickActions;
   screenPrivacy: ScreenPrivacy;
   splashScreen: SplashScreen;
   storage: Storage;

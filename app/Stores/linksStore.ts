@@ -1,6 +1,5 @@
 import type { IncomingLinks } from '@Services/IncomingLinks/incomingLinks';
 import type { Notifier } from '@Services/Notifier/notifier';
-import type { QuickActions } from '@Services/QuickActions/quickActions';
 import { createStore } from 'zustand/vanilla';
 import type { ReadableStore, Startable } from './store';
 
@@ -16,15 +15,10 @@ export interface LinksStore extends ReadableStore<LinksState>, Startable {
 
 interface Dependencies {
   incomingLinks: IncomingLinks;
-  quickActions: QuickActions;
   notifier: Notifier;
 }
 
-export function createLinksStore({
-  incomingLinks,
-  quickActions,
-  notifier,
-}: Dependencies): LinksStore {
+export function createLinksStore({ incomingLinks, notifier }: Dependencies): LinksStore {
   const store = createStore<LinksState>(() => ({ pendingUrl: null }));
   const setPendingUrl = (pendingUrl: string | null): void => store.setState({ pendingUrl });
 
@@ -38,7 +32,6 @@ export function createLinksStore({
     start: () => {
       const unsubscribeFunctions = [
         incomingLinks.subscribeToLinks(setPendingUrl),
-        quickActions.subscribeToPresses(setPendingUrl),
         notifier.subscribeToPress(setPendingUrl),
       ];
       return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -63,8 +63,8 @@ export function checkAndroidProject(project: GeneratedProject): void {
     assertFileContains(manifestPath, 'android:permission="android.permission.MANAGE_DOCUMENTS"');
   });
 
-  addCheck('Android: autolinks both local modules', () => {
-    project.assertLocalModulesLinked('android');
+  addCheck('Android: autolinks the local modules', () => {
+    project.assertLocalModulesLinked('android', ['document-storage', 'store-billing']);
   });
 
   addCheck('Android: turns allowBackup off', () => {
@@ -93,6 +93,13 @@ export function checkAndroidProject(project: GeneratedProject): void {
 
   addCheck('Android: adds the Maven repository of Notifee', () => {
     assertFileContains('android/gradle.properties', '@notifee/react-native/android/libs');
+  });
+
+  addCheck('Android: keeps the English interface left to right in every locale', () => {
+    assertFileContains(
+      `${RESOURCES_PATH}/values/strings.xml`,
+      'name="ExpoLocalization_supportsRTL" translatable="false">false<',
+    );
   });
 
   addCheck('Android: draws edge to edge', () => {

@@ -29,6 +29,11 @@ export function checkIosProject(project: GeneratedProject): void {
     assert.ok(compactXml.includes(expectedXml), `${filePath} lacks ${expectedXml}`);
   }
 
+  addCheck('iOS: adopts the scene life cycle, which the iOS 27 SDK requires at launch', () => {
+    assertPlistEntry(APP_INFO_PATH, 'UISceneDelegateClassName', 'EXExpoAppSceneDelegate');
+    assertFileContains('ios/Sheaf/AppDelegate.swift', 'ExpoReactNativeFactoryProvider');
+  });
+
   addCheck('iOS: embeds the widget extension', () => {
     assertFileContains(XCODE_PROJECT_PATH, 'SheafWidgets.appex in Embed Foundation Extensions');
   });
@@ -71,8 +76,12 @@ export function checkIosProject(project: GeneratedProject): void {
     assertPlistEntry(APP_INFO_PATH, 'AppGroupIdentifier', APP_GROUP_ID);
   });
 
-  addCheck('iOS: autolinks both local modules', () => {
-    project.assertLocalModulesLinked('apple');
+  addCheck('iOS: autolinks the local modules', () => {
+    project.assertLocalModulesLinked('apple', [
+      'document-storage',
+      'quick-action-links',
+      'store-billing',
+    ]);
   });
 
   addCheck('iOS: requests only the expected permissions', () => {

@@ -13,7 +13,7 @@ export interface GeneratedProject {
   readText: (filePath: string) => string;
   assertFileExists: (filePath: string) => void;
   assertFileContains: (filePath: string, expectedText: string) => void;
-  assertLocalModulesLinked: (platform: 'android' | 'apple') => void;
+  assertLocalModulesLinked: (platform: 'android' | 'apple', moduleNames: string[]) => void;
 }
 
 export function generateProject(projectDirectory: string): GeneratedProject {
@@ -46,10 +46,10 @@ export function generateProject(projectDirectory: string): GeneratedProject {
       assert.ok(existsSync(resolvePath(filePath)), `${filePath} does not exist`),
     assertFileContains: (filePath, expectedText) =>
       assert.ok(readText(filePath).includes(expectedText), `${filePath} lacks ${expectedText}`),
-    assertLocalModulesLinked: (platform) => {
+    assertLocalModulesLinked: (platform, moduleNames) => {
       const json = runCommand('autolinking', ['resolve', '--json', '--platform', platform]);
       const { modules } = JSON.parse(json) as { modules: { packageName: string }[] };
-      for (const moduleName of ['document-storage', 'store-billing']) {
+      for (const moduleName of moduleNames) {
         const isLinked = modules.some(({ packageName }) => packageName === moduleName);
         assert.ok(isLinked, `modules/${moduleName} is not autolinked for ${platform}`);
       }

@@ -9,7 +9,7 @@ const lists = ['Attic', 'Garden', 'Kitchen'].map((name) => createList({ name }))
 
 function launchFromAction(actionTitle: string, options: RenderOptions = {}) {
   const { url } = actions.find(({ title }) => title === actionTitle);
-  return renderApp({ ...options, prepareFakes: (fakes) => fakes.quickActions.pressAction(url) });
+  return renderApp({ ...options, prepareFakes: (fakes) => fakes.incomingLinks.openLink(url) });
 }
 
 describe('New task', () => {
