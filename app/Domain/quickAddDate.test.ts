@@ -26,6 +26,17 @@ it.each([
   ['Call May tomorrow', 'Call May', '2027-01-10'],
   ['Book room 12 tomorrow', 'Book room 12', '2027-01-10'],
   ['Buy sun cream tomorrow', 'Buy sun cream', '2027-01-10'],
+  ['Call Mom Friday', 'Call Mom', '2027-01-15'],
+  ['Lunch with Sam Tuesday', 'Lunch with Sam', '2027-01-12'],
+  ['Turn the heating on tomorrow', 'Turn the heating on', '2027-01-10'],
+  ['Stop by tomorrow', 'Stop by', '2027-01-10'],
+  ['Check in tomorrow', 'Check in', '2027-01-10'],
+  ['Finish this tomorrow', 'Finish this', '2027-01-10'],
+  ['Dentist Fri 22 Jan', 'Dentist', '2027-01-22'],
+  ['Dentist Friday, January 22', 'Dentist', '2027-01-22'],
+  ['Dentist on the 15th of March', 'Dentist', '2027-03-15'],
+  ['Dentist Tuesday next week', 'Dentist', '2027-01-12'],
+  ['Cancel the trial in 30 days', 'Cancel the trial', '2027-02-08'],
 ])('reads the date in %j', (text, expectedTitle, expectedDate) => {
   expect(parseText(text)).toEqual([expectedTitle, expectedDate, null]);
 });
@@ -42,6 +53,15 @@ it.each([
   ['Call at noon', '2027-01-09', '12:00'],
   ['Call 9am', '2027-01-10', '09:00'],
   ['Call in 2 hours', '2027-01-09', '12:00'],
+  ['Call tomorrow 2 p.m.', '2027-01-10', '14:00'],
+  ['Call tomorrow 2.30pm', '2027-01-10', '14:30'],
+  ['Call tomorrow by 5pm', '2027-01-10', '17:00'],
+  ['Call at 3 tomorrow', '2027-01-10', '15:00'],
+  ['Call at 3:30 on Friday', '2027-01-15', '15:30'],
+  ['Call today at 7', '2027-01-09', '19:00'],
+  ['Call tomorrow morning', '2027-01-10', '09:00'],
+  ['Call Friday evening', '2027-01-15', '18:00'],
+  ['Call this afternoon', '2027-01-09', '14:00'],
 ])('reads the date and time in %j', (text, expectedDate, expectedTime) => {
   expect(parseText(text)).toEqual(['Call', expectedDate, expectedTime]);
 });
@@ -75,6 +95,8 @@ it.each([
   'Type up the notes from Monday',
   'Move the meeting to Friday',
   'Gym every Monday',
+  'Yoga mon wed fri',
+  'Clean next week Friday',
   'Scan invoice 2024-01-03',
 ])('keeps the ordinary title %j whole', (text) => {
   expect(parseText(text)).toBeNull();
