@@ -17,6 +17,13 @@ describe('sanitizeNotesHtml', () => {
     ['a script', '<p>a</p><script>alert(1)</script>', '<p>a</p>'],
     ['an unclosed script', '<p>a</p><script>alert(1)', '<p>a</p>'],
     ['a style sheet', '<style>p { color: red }</style><p>a</p>', '<p>a</p>'],
+    ['a page title', '<!DOCTYPE html><head><title>Page</title></head><p>a</p>', '<p>a</p>'],
+    ['an XML declaration', '<?xml version="1.0"?><en-note><p>a</p></en-note>', '<p>a</p>'],
+    [
+      'Word markup',
+      '<p class=MsoNormal><![if !supportLists]>a<![endif]><o:p></o:p></p>',
+      '<p>a</p>',
+    ],
     ['an image', '<p>a<img src="https://example.com/a.png"></p>', '<p>a</p>'],
     ['a frame', '<iframe src="https://example.com"></iframe>', ''],
     ['an image input', '<input type="image" src="https://example.com/a.png">', '<input>'],
@@ -42,8 +49,17 @@ describe('sanitizeNotesHtml', () => {
     expect(sanitizeNotesHtml('<h1>Plan</h1><h2>Monday</h2>')).toBe('<p>Plan</p><p>Monday</p>');
   });
 
-  it('keeps a less-than sign that starts no tag', () => {
-    expect(sanitizeNotesHtml('width < 3 m and > 2 m')).toBe('width &lt; 3 m and &gt; 2 m');
+  it('keeps the line breaks of preformatted text', () => {
+    expect(sanitizeNotesHtml('<pre>a\nb</pre>')).toBe('<p>a<br>b</p>');
+  });
+
+  it.each([
+    ['width < 3 m and > 2 m', 'width &lt; 3 m and &gt; 2 m'],
+    ['if a<b then stop', 'if a&lt;b then stop'],
+    ['Ana <ana@example.com>', 'Ana &lt;ana@example.com&gt;'],
+    ['<https://example.com>', '&lt;https://example.com&gt;'],
+  ])('keeps the less-than sign that starts no tag in %j', (html, expectedHtml) => {
+    expect(sanitizeNotesHtml(html)).toBe(expectedHtml);
   });
 
   it('leaves only editor tags in any mix of markup fragments', () => {
@@ -74,6 +90,7 @@ describe('sanitizeNotesHtml', () => {
 describe('getNotesText', () => {
   it.each([
     ['separates blocks', '<p>one</p><ul><li><p>two<br>three</p></li></ul>', 'one\ntwo\nthree'],
+    ['separates sections', '<section>one</section>two<hr>three', 'one\ntwo\nthree'],
     ['joins a partly formatted word', '<p>wash<strong>able</strong></p>', 'washable'],
     ['decodes entities once', '<p>caf&eacute; &amp;lt; &#x1F3A8;</p>', 'café &lt; 🎨'],
     ['omits link targets', '<p><a href="https://example.com">chart</a></p>', 'chart'],

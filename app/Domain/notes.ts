@@ -21,9 +21,14 @@ const EDITOR_TAGS = {
 };
 
 /** Block elements that the editor lacks. Each becomes a paragraph, so its text keeps its own line. */
-const FOREIGN_BLOCK_TAGS = 'h1 h2 h3 h4 h5 h6 blockquote pre td th dt dd'.split(' ');
+const FOREIGN_BLOCK_TAGS = `h1 h2 h3 h4 h5 h6 blockquote pre td th dt dd hr section article header
+  footer figcaption summary`.split(/\s+/);
 
-const HIDDEN_CONTENT_PATTERN = /<(script|style)\b[^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)/gi;
+const HIDDEN_CONTENT_PATTERN =
+  /<(script|style|title)\b[^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)|<[!?][^<>]*>/gi;
+const PREFORMATTED_TEXT_PATTERN = /<pre\b[^]*?(?:<\/pre>|$)/gi;
+/** The "<" of "1 < 2", "a<b" or "<ana@example.com>", which the sanitizer would take for a tag. */
+const LITERAL_LESS_THAN_PATTERN = /<(?!\/?[a-z][a-z\d-]*(?::[a-z]+)?[\s/>])|<(?=[^<>]*$)/gi;
 const BLOCK_TAG_PATTERN = new RegExp(
   `</?(?:p|br|li|div|${FOREIGN_BLOCK_TAGS.join('|')})\\b[^<>]*>`,
   'gi',
@@ -55,11 +60,17 @@ const sanitizer = new FilterXSS({
   },
 });
 
+function getVisibleHtml(html: string): string {
+  return html.replace(HIDDEN_CONTENT_PATTERN, '').replace(LITERAL_LESS_THAN_PATTERN, '&lt;');
+}
+
 /** Reduces `html` to the editor's formats. The result runs no script and loads no resource. */
 export function sanitizeNotesHtml(html: string): string {
-  const visibleHtml = html.replace(HIDDEN_CONTENT_PATTERN, '');
-  // As in a browser, the "<" of "1 < 2" is text. The sanitizer would take it for a tag.
-  return sanitizer.process(visibleHtml.replace(/<(?![a-z/!])/gi, '&lt;'));
+  return sanitizer.process(
+    getVisibleHtml(html).replace(PREFORMATTED_TEXT_PATTERN, (text) =>
+      text.replace(/\r?\n/g, '<br>'),
+    ),
+  );
 }
 
 /**
@@ -68,8 +79,7 @@ export function sanitizeNotesHtml(html: string): string {
  */
 export function getNotesText(html: string): string {
   if (html === '') return '';
-  const escapedText = html
-    .replace(HIDDEN_CONTENT_PATTERN, '')
+  const escapedText = getVisibleHtml(html)
     .replace(BLOCK_TAG_PATTERN, '\n')
     .replace(TAG_PATTERN, '')
     .replace(/\n\s+/g, '\n');

@@ -9,6 +9,8 @@ it.each([
   ['ana@example.com', 'mailto:ana@example.com'],
   ['mailto:ana@example.com', 'mailto:ana@example.com'],
   ['+1 (555) 010-0199', 'tel:+15550100199'],
+  ['555.010.0199', 'tel:5550100199'],
+  ['192.0.2.1', 'https://192.0.2.1'],
 ])('reads %j as %s', (input, expectedUrl) => {
   expect(parseLinkUrl(input)).toBe(expectedUrl);
 });
