@@ -98,8 +98,9 @@ export function createListStores(dependencies: Dependencies): ListStores {
   function handlePhaseChange(phase: AppPhase): void {
     isActive = phase === 'active';
     // On iOS, an app that is closed from the app switcher has only become inactive.
-    if (isActive) startRefresh();
-    else flushBeforeSuspension(session).catch(listener.onSaveError);
+    if (!isActive) flushBeforeSuspension(session).catch(listener.onSaveError);
+    // The timer of a delayed first scan does not fire in the background.
+    if (isActive || firstScan === null) startRefresh();
   }
 
   async function replaceSession(

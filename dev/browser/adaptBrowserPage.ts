@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Animated, TextInput } from 'react-native';
 
 const PAGE_CSS = `
   input, textarea { outline: none; }
@@ -15,6 +15,11 @@ const PAGE_CSS = `
 /** Shows the app at phone width, and adds what react-native-web lacks. */
 export function adaptBrowserPage(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
+  // Paper's Snackbar requests the native animation driver.
+  const { timing } = Animated;
+  const createScriptTiming: typeof timing = (value, config) =>
+    timing(value, { ...config, useNativeDriver: false });
+  Object.assign(Animated, { timing: createScriptTiming });
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 }

@@ -51,11 +51,12 @@ export function MessageBar(): ReactNode {
     <Snackbar
       key={id}
       visible
+      elevation={4}
       duration={MESSAGE_DURATION_MS}
       onDismiss={() => messages.dismissMessage(id)}
       // A sheet's main action is at the bottom, so the bar moves to the top.
       wrapperStyle={hasOpenSheet ? { top, bottom: 'auto' } : { paddingBottom }}
-      style={styles.bar}
+      style={[styles.bar, { borderColor: colors.border }]}
       contentStyle={styles.content}
     >
       <View style={styles.row}>
@@ -75,7 +76,7 @@ export function MessageBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: SCREEN_MARGIN },
+  bar: { marginHorizontal: SCREEN_MARGIN, borderWidth: 1 },
   content: { marginHorizontal: 0, marginVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, padding: 15 },
