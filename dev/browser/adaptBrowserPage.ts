@@ -20,6 +20,13 @@ export function adaptBrowserPage(): void {
   const createScriptTiming: typeof timing = (value, config) =>
     timing(value, { ...config, useNativeDriver: false });
   Object.assign(Animated, { timing: createScriptTiming });
-  // BottomSheetTextInput calls currentlyFocusedInput on blur.
+  // BottomSheetTextInput calls currentlyFocusedInput on blur, and getScrollableNode for a node handle.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode(this: HTMLElement) {
+        return this;
+      },
+    });
+  }
 }
