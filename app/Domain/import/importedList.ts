@@ -1,4 +1,4 @@
-import { exceedsByteLimit, MAX_NOTES_BYTES, MAX_TASK_COUNT } from '../limits';
+import { isNotesTooLong, MAX_TASK_COUNT } from '../limits';
 import type { Subtask, Task } from '../list';
 import { convertTextToNotesHtml } from '../notes';
 import { findTitleProblem, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../title';
@@ -72,11 +72,11 @@ function resolveEmptyTitles(draft: TaskDraft): TaskDraft[] {
   return subtasks.map((subtask) => ({ ...subtask, notes: [], subtasks: [] }));
 }
 
-function completeTask(draft: TaskDraft): ImportedTask {
+function applyTaskLimits(draft: TaskDraft): ImportedTask {
   const { done, dueAt = null, doneAt = null, repeat } = draft;
   const title = fitTitle(draft.title);
   const notesHtml = convertTextToNotesHtml([...findLongTitles(draft), ...draft.notes].join('\n'));
-  if (exceedsByteLimit(notesHtml, MAX_NOTES_BYTES)) {
+  if (isNotesTooLong(notesHtml)) {
     throw new ImportError('notesTooLong', { value: title });
   }
   const subtasks = draft.subtasks.map((subtask) => ({
@@ -86,12 +86,12 @@ function completeTask(draft: TaskDraft): ImportedTask {
   return { title, done, doneAt, dueAt, notesHtml, subtasks, ...(repeat && { repeat }) };
 }
 
-/** Applies Sheaf's limits. A title that is too long is shortened, and kept whole in the notes. */
-export function completeDraft(draft: ListDraft): ImportedList {
+/** A title that is too long is shortened, and kept whole in the notes. */
+export function applyListLimits(draft: ListDraft): ImportedList {
   const name = fitTitle(draft.name, MAX_NAME_LENGTH);
   const tasks = draft.tasks.flatMap(resolveEmptyTitles);
   if (tasks.length > MAX_TASK_COUNT) throw new ImportError('tooManyTasks', { value: name });
   const titleOmissions = tasks.flatMap(findLongTitles).map((): Omission => 'longTitle');
   const omissions = [...draft.omissions, ...titleOmissions];
-  return { ...draft, name, tasks: tasks.map(completeTask), omissions };
+  return { ...draft, name, tasks: tasks.map(applyTaskLimits), omissions };
 }

@@ -46,6 +46,7 @@ it.each([
   ['Fix <b> in my_file_name', 'Fix <b> in my_file_name'],
   ['2 \\* 3 < 7', '2 * 3 < 7'],
   ['# of guests', '# of guests'],
+  ['[Sam]: call', '[Sam]: call'],
   ['2027. A good year', '2027. A good year'],
   ['Pack\n  the tent', 'Pack the tent'],
 ])('converts %j to plain text', (markdown, expectedTitle) => {
@@ -55,6 +56,7 @@ it.each([
 it.each([
   ['a link target', '- [Hotel](https://example.com)', '<p>https://example.com</p>'],
   ['a further paragraph', '- Hotel\n\n  Sea view', '<p>Sea view</p>'],
+  ['code that looks like a list', '- Hotel\n  ```\n  1. Ring\n  ```', '<p>1. Ring</p>'],
   ["a subtask's quote", '- Hotel\n  - Room\n    > Sea view', '<p>Room: Sea view</p>'],
 ])('keeps %s in the notes', (_title, text, notesHtml) => {
   expect(importMarkdown(text).tasks).toMatchObject([{ title: 'Hotel', notesHtml }]);
@@ -73,6 +75,22 @@ it('keeps subtasks with their task throughout a long file', () => {
   expect(getOutline('- Pack\n  - Socks\n'.repeat(2000))).toEqual(
     Array(2000).fill(['Pack', 'Socks']),
   );
+});
+
+it('keeps a long run of subtasks with its task', () => {
+  const text = `- Book\n- Pack\n${'  - Socks\n'.repeat(2000)}- Go\n  - Drive`;
+
+  expect(getOutline(text)).toEqual([
+    ['Book'],
+    ['Pack', ...Array(2000).fill('Socks')],
+    ['Go', 'Drive'],
+  ]);
+});
+
+it('creates no subtask from a long code fence in an item', () => {
+  const text = `- Pack\n  ~~~\n${'  - hidden\n'.repeat(2000)}  ~~~\n  - Socks\n- Go`;
+
+  expect(getOutline(text)).toEqual([['Pack', 'Socks'], ['Go']]);
 });
 
 it('reports headings and prose, but not a heading that is the name', () => {

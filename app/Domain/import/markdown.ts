@@ -1,41 +1,14 @@
-import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from 'marked';
 import type { ListDraft, Omission, TaskDraft } from './importedList';
+import { CONTINUATION_TEXT, lexBlocks } from './markdownBlocks';
 import { removeInlineMarkup } from './markdownInline';
-import { isTopLevelLine, normalizeOutline } from './markdownOutline';
+import { normalizeOutline } from './markdownOutline';
 import { addDescendant } from './taskNesting';
-
-const MIN_CHUNK_LENGTH = 4000;
 
 function removeFrontMatter(lines: string[]): string[] {
   const hasFrontMatter = lines[0]?.trim() === '---' && /^\w[\w -]*:/.test(lines[1] ?? '');
   if (!hasFrontMatter) return lines;
   return lines.slice(lines.findIndex((line, index) => index > 0 && line.trim() === '---') + 1);
-}
-
-function lexChunk(chunk: string): Token[] {
-  return new Lexer().blockTokens(chunk);
-}
-
-/**
- * Lexes in chunks that start at a top-level line. The lexer takes a substring of its whole input
- * for each line, and Hermes copies substrings, so one call would take quadratic time.
- */
-function lexBlocks(lines: string[]): Token[] {
-  const tokensByChunk: Token[][] = [];
-  let chunk = '';
-  let maxChunkLength = MIN_CHUNK_LENGTH;
-  for (const line of lines) {
-    if (chunk.length > maxChunkLength && isTopLevelLine(line)) {
-      const tokens = lexChunk(chunk);
-      // A code fence or an HTML comment can continue past the end of the chunk.
-      const isOpen = ['code', 'html'].includes(tokens.at(-1)?.type ?? '');
-      chunk = isOpen ? (tokens.pop()?.raw ?? '') : '';
-      maxChunkLength = Math.max(MIN_CHUNK_LENGTH, chunk.length * 2);
-      tokensByChunk.push(tokens);
-    }
-    chunk += `${line}\n`;
-  }
-  return [...tokensByChunk, lexChunk(chunk)].flat();
 }
 
 function unwrapBlockquotes(tokens: Token[]): MarkedToken[] {
@@ -68,6 +41,20 @@ function readList(token: MarkedToken): TaskDraft[] {
   return token.type === 'list' ? token.items.map(readItem) : [];
 }
 
+function readTasks(blocks: MarkedToken[]): TaskDraft[] {
+  const tasks: TaskDraft[] = [];
+  for (const task of blocks.flatMap(readList)) {
+    const previousTask = tasks.at(-1);
+    if (previousTask && task.title === CONTINUATION_TEXT) {
+      previousTask.subtasks.push(...task.subtasks);
+      previousTask.notes.push(...task.notes);
+    } else {
+      tasks.push(task);
+    }
+  }
+  return tasks;
+}
+
 function findOmissions(token: MarkedToken, name: string): Omission[] {
   if (token.type === 'list' || token.type === 'hr') return [];
   if (token.type !== 'heading') return ['otherText'];
@@ -78,5 +65,5 @@ function findOmissions(token: MarkedToken, name: string): Omission[] {
 export function parseMarkdown(lines: string[], name: string): ListDraft[] {
   const blocks = unwrapBlockquotes(lexBlocks(normalizeOutline(removeFrontMatter(lines))));
   const omissions = blocks.flatMap((token) => findOmissions(token, name));
-  return [{ name, directoryName: null, tasks: blocks.flatMap(readList), omissions }];
+  return [{ name, directoryName: null, tasks: readTasks(blocks), omissions }];
 }

@@ -3,7 +3,8 @@ const ITEM_PATTERN = /^\s*(?:(?:[-*+•◦]|\d{1,9}[.)])(?:\s+|$|(?=\[[ xX]?\]))
 // A following "(" or "[" would make it a link.
 const CHECKBOX_PATTERN = /^\[ ?([xX]?) ?\](?![([])\s*/;
 const THEMATIC_BREAK_PATTERN = /^\s*([-*])(?:\s*\1){2,}\s*$/;
-const BLOCK_MARKER_PATTERN = /^(\d+(?=[.)] )|(?=[-+#>=]))/;
+const BLOCK_MARKER_PATTERN = /^(\d+(?=[.)] )|(?=[-+#>=]|\[[^\]]*\]:))/;
+const CODE_FENCE_PATTERN = /^\s*(?:[-*+] )?(?:`{3,}[^`]*$|~{3})/;
 const TAB_WIDTH = 4;
 const MIN_NESTING_WIDTH = 2;
 const TOP_LEVEL_MARKER = '- ';
@@ -17,7 +18,7 @@ function getIndentWidth(line: string): number {
   return indent.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
 }
 
-/** Keeps text such as "# of guests" from being read as a heading, list or quote. */
+/** Keeps text such as "# of guests" from being read as a heading, list, quote or link definition. */
 export function escapeBlockMarker(text: string): string {
   return text.replace(BLOCK_MARKER_PATTERN, '$1\\');
 }
@@ -41,7 +42,11 @@ function isListBoundary(line: string, previousLine: string): boolean {
  */
 export function normalizeOutline(lines: string[]): string[] {
   let topLevelWidth = Infinity;
+  let isInCodeFence = false;
   return lines.map((line, index) => {
+    const isCode = isInCodeFence;
+    if (CODE_FENCE_PATTERN.test(line)) isInCodeFence = !isInCodeFence;
+    if (isCode) return line;
     if (!isListItem(line)) {
       if (!isListBoundary(line, lines[index - 1] ?? '')) return line;
       topLevelWidth = Infinity;
@@ -57,4 +62,9 @@ export function normalizeOutline(lines: string[]): string[] {
 /** True when a line from `normalizeOutline` belongs to no earlier list item. */
 export function isTopLevelLine(line: string): boolean {
   return line.startsWith(TOP_LEVEL_MARKER) || line.startsWith('\n');
+}
+
+/** True when a line from `normalizeOutline` starts a second-level item. */
+export function isNestedItemLine(line: string): boolean {
+  return line.startsWith(`  ${TOP_LEVEL_MARKER}`);
 }

@@ -1,4 +1,4 @@
-import { completeDraft, type ImportedList, type ListDraft } from './importedList';
+import { applyListLimits, type ImportedList, type ListDraft } from './importedList';
 import { ImportError } from './importError';
 import { parseMarkdown } from './markdown';
 import { isListItem } from './markdownOutline';
@@ -48,7 +48,7 @@ export function parseImportFile(fileName: string, text: string): ImportedList[] 
 
   const name = fileName.replace(EXTENSION_PATTERN, '').trim() || fileName;
   const lists = parseLines(lines, name)
-    .map(completeDraft)
+    .map(applyListLimits)
     .filter((list) => list.tasks.length > 0);
   if (lists.length === 0) throw new ImportError('noTasks');
   return lists;

@@ -55,6 +55,20 @@ it.each([
 });
 
 it.each([
+  ['one day', '2027-01-09T23:00:00+0000', '2027-01-09T23:00:00+0000'],
+  ['several days', '2027-01-07T23:00:00+0000', '2027-01-10T23:00:00+0000'],
+])('makes an all-day task of %s due on its last day', (_title, startDate, dueDate) => {
+  const [list] = importRows({
+    'Start Date': startDate,
+    'Due Date': dueDate,
+    'Is All Day': 'true',
+    Timezone: 'Europe/Berlin',
+  });
+
+  expect(list.tasks[0].dueAt).toBe('2027-01-10');
+});
+
+it.each([
   ['RRULE:FREQ=DAILY;INTERVAL=1', 'daily'],
   ['FREQ=WEEKLY;INTERVAL=1;BYDAY=MO,TU,WE,TH,FR', 'weekdays'],
   ['FREQ=WEEKLY;WKST=MO;BYDAY=SU', 'weekly'],

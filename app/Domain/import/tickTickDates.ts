@@ -1,6 +1,6 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import type { CalendarDate } from '../calendarDate';
+import { addCalendarDays, type CalendarDate } from '../calendarDate';
 import type { TaskRepeat } from '../list';
 import { ImportError } from './importError';
 import { readBoolean, type TickTickColumn, type TickTickRow } from './tickTickRows';
@@ -49,12 +49,21 @@ function readInstant({ getCell, lineNumber }: TickTickRow, column: TickTickColum
 }
 
 /** TickTick writes an all-day date as the UTC instant of midnight in the task's own time zone. */
-function readAllDayDate(row: TickTickRow): CalendarDate {
-  const instant = readInstant(row, 'Due Date');
-  const writtenDate = MIDNIGHT_PATTERN.exec(row.getCell('Due Date'))?.[1];
+function readAllDayDate(row: TickTickRow, column: TickTickColumn): CalendarDate {
+  const plainDate = parseYearFirstDate(row.getCell(column));
+  if (plainDate) return plainDate;
+  const instant = readInstant(row, column);
+  const writtenDate = MIDNIGHT_PATTERN.exec(row.getCell(column))?.[1];
   if (writtenDate) return writtenDate;
   const [month, day, year] = getFormatter(row).format(instant).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** The `Due Date` of a range of days is exclusive: it is the midnight after the last day. */
+function readLastDate(row: TickTickRow): CalendarDate {
+  const dueDate = readAllDayDate(row, 'Due Date');
+  const isRange = row.getCell('Start Date') !== '' && readAllDayDate(row, 'Start Date') < dueDate;
+  return isRange ? addCalendarDays(dueDate, -1) : dueDate;
 }
 
 export function readDueAt(row: TickTickRow): string | null {
@@ -62,7 +71,7 @@ export function readDueAt(row: TickTickRow): string | null {
   if (value === '') return null;
   const plainDate = parseYearFirstDate(value);
   if (plainDate) return plainDate;
-  if (readBoolean(row, 'Is All Day')) return readAllDayDate(row);
+  if (readBoolean(row, 'Is All Day')) return readLastDate(row);
   return readInstant(row, 'Due Date').toISOString();
 }
 
