@@ -43,6 +43,14 @@ describe('parseListFile', () => {
     ]);
   });
 
+  it.each([
+    ['2027-01-09 10:15:00Z', '2027-01-09T10:15:00Z'],
+    ['2027-01-09 10:15', '2027-01-09T10:15'],
+    ['2027-01-09T10:15:00+0100', '2027-01-09T10:15:00+01:00'],
+  ])('reads the hand-typed instant %s as %s', (dueAt, expectedDueAt) => {
+    expect(parseListFile(formatTask({ dueAt })).tasks).toMatchObject([{ dueAt: expectedDueAt }]);
+  });
+
   it('counts the characters of a title by code point', () => {
     expect(parseListFile(formatTask({ title: '🌱'.repeat(500) })).tasks).toHaveLength(1);
   });

@@ -26,6 +26,10 @@ export class ListFileError extends Error {
   }
 }
 
+export function isTooLargeError(error: unknown): boolean {
+  return error instanceof ListFileError && error.problem.kind === 'tooLarge';
+}
+
 function formatProblem(problem: ListFileProblem): string {
   switch (problem.kind) {
     case 'empty':

@@ -20,6 +20,11 @@ function isInstant(value: unknown): boolean {
   return value.slice(8, 10) <= LAST_DAY_OF_EVERY_MONTH || isCalendarDate(value.slice(0, 10));
 }
 
+/** Rewrites a space before the time, and an offset such as `+0100`, to the form of `Date.parse`. */
+function normalizeInstant(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 function isTitle(value: unknown): boolean {
   if (typeof value !== 'string' || value === '') return false;
   return findTitleProblem(value, MAX_TITLE_LENGTH)?.kind !== 'tooLong';
@@ -33,7 +38,14 @@ function isNotesHtml(value: unknown): boolean {
 const IdSchema = v.custom<string>((value) => typeof value === 'string' && value !== '');
 const IntegerSchema = v.custom<number>(Number.isSafeInteger);
 const FlagSchema = v.optional(v.boolean(), false);
-export const InstantSchema = v.custom<string>(isInstant);
+const HandTypedInstantSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeInstant),
+  v.check<string>(isInstant),
+);
+export const InstantSchema = v.union([v.custom<string>(isInstant), HandTypedInstantSchema]);
+
+export const TimeOfDaySchema = v.pipe(v.string(), v.isoTime());
 
 const TimeEntriesSchema = v.optional(
   v.array(
@@ -62,7 +74,10 @@ const TaskSchema = v.object({
   notesHtml: v.optional(v.custom<string>(isNotesHtml), ''),
   subtasks: v.optional(v.array(SubtaskSchema), () => []),
   dueAt: v.nullish(
-    v.custom<string>((value) => isInstant(value) || isDate(value)),
+    v.union([
+      v.custom<string>((value) => isInstant(value) || isDate(value)),
+      HandTypedInstantSchema,
+    ]),
     null,
   ),
   reminderMinutesBefore: v.nullish(IntegerSchema, null),
@@ -72,6 +87,7 @@ const TaskSchema = v.object({
   timeEntries: TimeEntriesSchema,
   repeat: v.optional(v.picklist(TASK_REPEATS)),
   recurrenceStartDate: v.optional(v.custom<string>(isDate)),
+  recurrenceTime: v.optional(TimeOfDaySchema),
 });
 
 const ListFileSchema: v.GenericSchema<unknown, ListFile> = v.object({

@@ -25,6 +25,7 @@ const TASK_KEYS: (keyof Task)[] = [
   'timeEntries',
   'repeat',
   'recurrenceStartDate',
+  'recurrenceTime',
 ];
 const SUBTASK_KEYS: (keyof Subtask)[] = ['id', 'title', 'done', 'order', 'timeEntries'];
 const TIME_ENTRY_KEYS: (keyof TimeEntry)[] = ['startedAt', 'seconds', 'mode'];

@@ -4,7 +4,7 @@ import { mergeLists, mergeWithoutBase } from './listMerge';
 import { completeTask } from './repeatingTask';
 
 const list = createList();
-const subtask = createSubtask({ title: 'Sand' });
+const subtask = createSubtask({ id: 'sand', title: 'Sand' });
 const task = createTask({ title: 'Base', subtasks: [subtask] });
 
 function mergeTasks(baseTasks: Task[], localTasks: Task[], remoteTasks: Task[]) {
@@ -117,6 +117,31 @@ describe('mergeLists', () => {
 describe('mergeWithoutBase', () => {
   it('counts no task as deleted', () => {
     expect(mergeWithoutBase({ ...list, tasks: [task] }, list).tasks).toEqual([task]);
+  });
+
+  function mergeCopies(localEdit: Partial<Task>, remoteEdit: Partial<Task>) {
+    return mergeWithoutBase(
+      { ...list, tasks: [{ ...task, ...localEdit }] },
+      { ...list, tasks: [{ ...task, ...remoteEdit }] },
+    ).tasks[0];
+  }
+
+  it.each<Partial<Task>>([
+    { done: true, doneAt: '2027-01-09T10:00:00.000Z' },
+    { notesHtml: '<p>Two coats</p>' },
+    { dueAt: '2027-01-31' },
+    { urgent: true },
+    { subtasks: [{ ...subtask, done: true }] },
+  ])('keeps %j when only one side has set it', (edit) => {
+    expect(mergeCopies({}, edit)).toEqual({ ...task, ...edit });
+    expect(mergeCopies(edit, {})).toEqual({ ...task, ...edit });
+  });
+
+  it('keeps the local value of a field that both sides have set', () => {
+    const localEdit = { title: 'Local', notesHtml: '<p>Local</p>', order: 0 };
+    const remoteEdit = { title: 'Remote', notesHtml: '<p>Remote</p>', order: 5 };
+
+    expect(mergeCopies(localEdit, remoteEdit)).toMatchObject(localEdit);
   });
 
   it('keeps the local name and theme', () => {

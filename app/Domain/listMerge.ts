@@ -1,5 +1,12 @@
 import { isJsonEqual } from './jsonEquality';
-import type { ListFile, Subtask, Task, TimeEntry } from './list';
+import {
+  buildSubtask,
+  buildTask,
+  type ListFile,
+  type Subtask,
+  type Task,
+  type TimeEntry,
+} from './list';
 
 type MergeItem<Item> = (baseItem: Item | undefined, localItem: Item, remoteItem: Item) => Item;
 
@@ -94,9 +101,34 @@ export function mergeLists(
   };
 }
 
-/** Merges two lists that have no common base, so that nothing counts as deleted. */
+/** Pairs the items that both sides have, as `[localItem, remoteItem]`. */
+function pairById<Item extends { id: string }>(
+  localItems: Item[],
+  remoteItems: Item[],
+): [Item, Item][] {
+  const localById = new Map(localItems.map((item) => [item.id, item]));
+  return remoteItems.flatMap((remoteItem): [Item, Item][] => {
+    const localItem = localById.get(remoteItem.id);
+    return localItem ? [[localItem, remoteItem]] : [];
+  });
+}
+
+/**
+ * Builds a base with default values, so that a value set on only one side counts as an addition.
+ * `title` and `order` are always set: taking them from `remoteTask` makes the local value win.
+ */
+function buildDefaultBase([localTask, remoteTask]: [Task, Task]): Task {
+  const subtasks = pairById(localTask.subtasks, remoteTask.subtasks).map(
+    ([, { id, title, order }]) => buildSubtask({ id, title, order }),
+  );
+  const { id, title, order } = remoteTask;
+  return buildTask({ id, title, order, subtasks });
+}
+
+/** Merges two lists that have no common base, so that nothing counts as deleted or cleared. */
 export function mergeWithoutBase(localList: ListFile, remoteList: ListFile): ListFile {
   const { formatVersion, id, name, locked, theme, createdAt, updatedAt } = remoteList;
-  const baseList = { formatVersion, id, name, locked, theme, createdAt, updatedAt, tasks: [] };
+  const tasks = pairById(localList.tasks, remoteList.tasks).map(buildDefaultBase);
+  const baseList = { formatVersion, id, name, locked, theme, createdAt, updatedAt, tasks };
   return mergeLists(baseList, localList, remoteList);
 }

@@ -3,7 +3,7 @@ import { createCountdown, createHabit } from '../../tests/support/trackerFixture
 import { COUNTDOWN_FORMAT, HABIT_FORMAT } from './trackerFile';
 
 function readFixture(name: string) {
-  return readFileSync(`${__dirname}/../../tests/fixtures/${name}-v1.json`, 'utf8');
+  return readFileSync(`${__dirname}/../../tests/fixtures/version1/appStorage/${name}.json`, 'utf8');
 }
 
 function buildText(fields: object) {

@@ -4,7 +4,7 @@ import { type Habit, MAX_TARGET_PER_DAY, MIN_TARGET_PER_DAY, uniteCheckins } fro
 import { isCalendarDate } from './calendarDate';
 import { parseFields, parseVersionedJson } from './jsonFile';
 import { type FieldPath, ListFileError } from './listFileError';
-import { InstantSchema } from './listFileSchema';
+import { InstantSchema, TimeOfDaySchema } from './listFileSchema';
 
 const TRACKER_FORMAT_VERSION = 1;
 
@@ -25,7 +25,7 @@ export interface TrackerFormat<Item> {
 
 const TextSchema = v.pipe(v.string(), v.nonEmpty());
 const DateSchema = v.pipe(v.string(), v.check(isCalendarDate));
-const ReminderTimeSchema = v.nullish(v.pipe(v.string(), v.isoTime()), null);
+const ReminderTimeSchema = v.nullish(TimeOfDaySchema, null);
 const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 const CountdownSchema: v.GenericSchema<unknown, Countdown> = v.looseObject({
