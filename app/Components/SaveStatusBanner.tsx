@@ -1,5 +1,6 @@
 import { useStores } from '@Contexts/StoresContext';
 import type { ListKey } from '@Domain/list';
+import { ListFileError } from '@Domain/listFileError';
 import { useSaveStatus } from '@Hooks/useSaveStatus';
 import { describeError } from '@Locales/describeError';
 import { getText } from '@Locales/getText';
@@ -24,15 +25,23 @@ export function SaveStatusBanner({ listKey, style }: SaveStatusBannerProps): Rea
     messages.reportFailure(getText('errors.saveFailed'), documents.retrySave(listKey));
   }
 
+  function saveAsNewFile(): void {
+    messages.reportFailure(getText('errors.saveFailed'), documents.saveAsNewFile(listKey));
+  }
+
   if (conflict) return <ConflictBanner listKey={listKey} style={style} />;
   if (!saveError) return null;
+  const action =
+    saveError instanceof ListFileError
+      ? { label: getText('recovery.saveCopy'), onPress: saveAsNewFile }
+      : { label: getText('common.retry'), onPress: retrySave };
   return (
     <Banner
       icon={TriangleAlert}
       hueId="rose"
       title={getText('recovery.notSaved')}
       description={describeError(saveError)}
-      action={{ label: getText('common.retry'), onPress: retrySave }}
+      action={action}
       style={style}
     />
   );

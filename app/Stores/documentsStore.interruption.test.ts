@@ -87,6 +87,37 @@ describe('a half-written file', () => {
     expect(app.getSavedTitles(PATH)).toEqual(['Old', 'Néw']);
   });
 
+  it('is rewritten where it was moved to', async () => {
+    const app = await leaveHalfWrittenFile();
+
+    app.files.movePath(PATH, 'Renamed.sheaf');
+    await app.relaunch();
+
+    expect(app.files.listFilePaths()).toEqual(['Renamed.sheaf']);
+    expect(app.getSavedTitles('Renamed.sheaf')).toEqual(['Old', 'Néw']);
+  });
+
+  it('is not confused with an outdated copy after a move', async () => {
+    const firstApp = await leaveHalfWrittenFile();
+    const list = await firstApp.documents.readList(firstApp.getKey(PATH));
+
+    firstApp.files.movePath(PATH, 'Renamed.sheaf');
+    firstApp.putList('Kitchen copy.sheaf', { ...list, tasks: [] });
+    const app = await firstApp.relaunch();
+
+    expect(app.getSavedTitles('Renamed.sheaf')).toEqual(['Old', 'Néw']);
+  });
+
+  it('is not confused with an unrelated empty file after a deletion', async () => {
+    const app = await leaveHalfWrittenFile();
+
+    app.files.removePath(PATH);
+    app.putList('Garden.sheaf', '');
+    await app.relaunch();
+
+    expect(app.files.getFileText('Garden.sheaf')).toBe('');
+  });
+
   it('is a conflict when another device has replaced it', async () => {
     const firstApp = await leaveHalfWrittenFile();
     const list = await firstApp.documents.readList(firstApp.getKey(PATH));

@@ -2,6 +2,7 @@ import type { ConflictResolution, DocumentState } from '@Domain/documentState';
 import { isJsonEqual } from '@Domain/jsonEquality';
 import type { ListFile, ListKey } from '@Domain/list';
 import { openList, readList, readListBytes, syncOrLocateList } from '@Persistence/Lists/listAccess';
+import { saveAsNewFile } from '@Persistence/Lists/listCreation';
 import { editList, flushPendingWrites, saveList } from '@Persistence/Lists/listEditing';
 import { resolveConflict } from '@Persistence/Lists/listReplacement';
 import { getTrackedList, type LocationSession } from '@Persistence/Lists/locationSession';
@@ -33,6 +34,8 @@ export interface DocumentsStore extends ReadableStore<DocumentsState> {
   flushPendingWrites: () => Promise<void>;
   /** Reads the file again and writes any unsaved edits. The outcome is in the list's state. */
   retrySave: (listKey: ListKey) => Promise<void>;
+  /** Like `retrySave`, but while the file is unreadable the edits go to a new file beside it. */
+  saveAsNewFile: (listKey: ListKey) => Promise<void>;
   resolveConflict: (listKey: ListKey, resolution: ConflictResolution) => Promise<void>;
 }
 
@@ -77,6 +80,7 @@ export function createDocumentsStore(
       await syncOrLocateList(session, getTrackedList(session, listKey));
       await commitLibraryChange(session);
     },
+    saveAsNewFile: (listKey) => saveAsNewFile(getSession(), listKey),
     resolveConflict: (listKey, resolution) => resolveConflict(getSession(), listKey, resolution),
   };
 }

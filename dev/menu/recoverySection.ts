@@ -13,12 +13,20 @@ import { createKitchenList, createSampleList } from '../sampleLists';
 import type { Seed } from '../seedFakes';
 import type { MenuSection } from './menuSection';
 
+function findLastListPath(fakes: FakeServices): string | undefined {
+  const { lastListPath } = createSettingsStore(fakes).getState();
+  return lastListPath ?? getLocationFiles(fakes).listFilePaths().find(isListFileName);
+}
+
+function truncateFileOutside(fakes: FakeServices): void {
+  const path = findLastListPath(fakes);
+  if (path !== undefined) getLocationFiles(fakes).putFile(path, '{');
+}
+
 /** Adds two tasks to the last opened list and completes its first one, as another device would. */
 function editFileOutside(fakes: FakeServices): void {
   const files = getLocationFiles(fakes);
-  const path =
-    createSettingsStore(fakes).getState().lastListPath ??
-    files.listFilePaths().find(isListFileName);
+  const path = findLastListPath(fakes);
   if (path === undefined) return;
 
   const list = parseListFile(files.getFileText(path));
@@ -65,5 +73,6 @@ export const recoverySection: MenuSection = {
       fakes.lifecycle.setPhase('active');
     },
     'File edited outside, noticed at the next save': editFileOutside,
+    'File truncated outside, noticed at the next save': truncateFileOutside,
   },
 };

@@ -44,3 +44,15 @@ it('marks the list on Lists, also after a relaunch', async () => {
 
   expect(getRowSubtitle('Kitchen')).toBe('Not saved · 2 tasks');
 });
+
+it('saves a copy of a list whose file has become unreadable', async () => {
+  const app = await renderListDetail({ tasks: createTasks(['Sand']) });
+  app.files.putFile('Kitchen.sheaf', '{');
+  await app.submitTitle('Paint');
+  await advanceTime(1000);
+
+  await app.pressButton('Save a copy');
+
+  expect(app.files.getFileText('Kitchen (2).sheaf')).toContain('Paint');
+  expect(screen.queryByText('Not saved')).not.toBeOnTheScreen();
+});

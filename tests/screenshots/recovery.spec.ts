@@ -48,6 +48,14 @@ captureState('recovery-conflict-unlocked', 'Sample data', async ({ app, page }) 
   await app.pressButton('Unlock to review');
 });
 
+captureState('recovery-save-copy', 'Sample data', async ({ app, page }) => {
+  await app.pressButton('Kitchen');
+  await page.getByRole('checkbox').nth(1).waitFor();
+  await app.runAction('File truncated outside, noticed at the next save');
+  await page.getByRole('checkbox').nth(1).tap();
+  await page.getByRole('button', { name: 'Save a copy' }).waitFor();
+});
+
 captureState('recovery-versions-empty', 'Sample data', ({ app }) => openVersions(app));
 captureState('recovery-versions', HISTORY_SCENARIO, ({ app }) => openVersions(app));
 captureState('recovery-version-preview', HISTORY_SCENARIO, async ({ app, page }) => {

@@ -1,5 +1,6 @@
 export const recovery = {
   notSaved: 'Not saved',
+  saveCopy: 'Save a copy',
   conflict: {
     title: 'File changed elsewhere – reload or keep mine',
     description: 'Whichever you pick, the other copy stays in Earlier versions.',

@@ -90,12 +90,14 @@ export async function preloadList(session: LocationSession, path: string): Promi
   const tracked = findListByPath(session, path) ?? createTrackedList(path);
   session.lists.set(tracked.key, tracked);
   tracked.pinCount += 1;
-  if (tracked.document === null) await syncList(session, tracked);
+  const sync = syncList(session, tracked);
+  // Unsaved edits show at once, while their write is retried.
+  if (tracked.document === null) await sync;
   session.debouncer.schedule('preload', PRELOAD_RETENTION_MS, () => {
     tracked.pinCount -= 1;
     notifyListChange(session, tracked);
   });
-  if (hasErrorCode(tracked, 'notFound')) untrackList(session, tracked);
+  if (tracked.document === null && hasErrorCode(tracked, 'notFound')) untrackList(session, tracked);
   session.listener.onLibraryChange(session);
   return tracked.document === null ? null : tracked.key;
 }

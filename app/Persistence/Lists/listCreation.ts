@@ -1,12 +1,13 @@
 import { createId } from '@Domain/id';
 import { buildList, type ListFile, type ListKey } from '@Domain/list';
-import { assertValidEdit, serializeListFile } from '@Domain/listFile';
+import { assertValidEdit, ListFileError, serializeListFile } from '@Domain/listFile';
 import { summarizeList } from '@Domain/listSummary';
+import { recreateList, syncList } from './listSync';
 import { buildListPath, createPathAllocator, toSafeListPath, writeNewFile } from './locationFiles';
 import { scanLocation } from './locationScan';
-import { addParentDirectories, type LocationSession } from './locationSession';
+import { addParentDirectories, getTrackedList, type LocationSession } from './locationSession';
 import { runLibraryOperation } from './sessionStorage';
-import { createTrackedList } from './trackedList';
+import { createTrackedList, getCurrentSummary } from './trackedList';
 
 /** Writes `list` to a new file at `preferredPath`, or beside it if that name is taken. */
 export function addListAtPath(
@@ -48,6 +49,22 @@ export function createList(
     directoryPath,
     buildList({ id: createId(), name: name.trim(), createdAt }),
   );
+}
+
+/** Continues a list whose file is unreadable in a new file beside it. */
+export function saveAsNewFile(session: LocationSession, listKey: ListKey): Promise<void> {
+  return runLibraryOperation(session, async () => {
+    const tracked = getTrackedList(session, listKey);
+    await syncList(session, tracked);
+    if (!(tracked.error instanceof ListFileError)) return;
+
+    const unreadableFile = createTrackedList(tracked.path);
+    unreadableFile.error = tracked.error;
+    // The summary carries the lock.
+    unreadableFile.summary = getCurrentSummary(tracked);
+    await recreateList(session, tracked);
+    if (tracked.path !== unreadableFile.path) session.lists.set(unreadableFile.key, unreadableFile);
+  });
 }
 
 export async function addFiles(

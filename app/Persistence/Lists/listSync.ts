@@ -4,9 +4,10 @@ import { ListFileError, parseListFile } from '@Domain/listFile';
 import { formatListText } from '@Domain/listFileText';
 import { FileStoreError } from '@Services/Storage/fileStore';
 import { toError } from '../toError';
+import { setListPath } from './listTracking';
 import { finishAttemptedWrite, writeDocument } from './listWrite';
 import { createPathAllocator, getFileStamp, getReadableEntry } from './locationFiles';
-import { addParentDirectories, type LocationSession, runPinned } from './locationSession';
+import { type LocationSession, runPinned } from './locationSession';
 import { loadIndex, storeUnsavedEdit } from './sessionStorage';
 import {
   createDocument,
@@ -121,14 +122,12 @@ export function syncList(session: LocationSession, tracked: TrackedList): Promis
   return runListOperation(session, tracked, () => reconcileWithFile(session, tracked));
 }
 
-/** Writes a list with unsaved edits whose file was deleted outside the app: an edit beats a delete. */
+/** Writes the unsaved edits of a list whose file is gone or unreadable to an unused path. */
 export function recreateList(session: LocationSession, tracked: TrackedList): Promise<void> {
   return runListOperation(session, tracked, async () => {
-    const { document, path: previousPath } = tracked;
+    const { document } = tracked;
     if (document === null || !hasUnsavedEdits(tracked)) return;
-    tracked.path = await createPathAllocator(session.files)(previousPath);
-    session.listener.onPathChange(session, previousPath, tracked.path);
-    addParentDirectories(session, tracked.path);
+    await setListPath(session, tracked, await createPathAllocator(session.files)(tracked.path));
     document.remoteList = null;
     await writeDocument(session, tracked, document);
   });

@@ -45,7 +45,7 @@ export async function writeDocument(
 }
 
 /** An in-place write stops early, or leaves the old tail on a provider that does not truncate. */
-function isPartialWrite(fileText: string, attemptedText: string): boolean {
+export function isPartialWrite(fileText: string, attemptedText: string): boolean {
   return (
     attemptedText.startsWith(fileText.replace(PARTIAL_CHARACTER, '')) ||
     fileText.startsWith(attemptedText)

@@ -1,5 +1,5 @@
 import { areBytesEqual } from '@Domain/byteEquality';
-import { ListFileError } from '@Domain/listFileError';
+import { isTooLargeError } from '@Domain/listFileError';
 import { getAncestorPaths } from '@Domain/path';
 import { type FileStore, FileStoreError } from '@Services/Storage/fileStore';
 import { deleteEmptyDirectories } from './directoryOperations';
@@ -34,9 +34,11 @@ async function hasFileContent(files: FileStore, path: string, bytes: Uint8Array)
 }
 
 function canMove(tracked: TrackedList): boolean {
-  const { error } = tracked;
-  const isTooLarge = error instanceof ListFileError && error.problem.kind === 'tooLarge';
-  return !isTooLarge && !hasUnsavedEdits(tracked) && !hasErrorCode(tracked, 'notDownloaded');
+  return (
+    !isTooLargeError(tracked.error) &&
+    !hasUnsavedEdits(tracked) &&
+    !hasErrorCode(tracked, 'notDownloaded')
+  );
 }
 
 /** Copies the directories and lists to `targetFiles` and verifies each copy. Changes no source. */

@@ -1,10 +1,10 @@
-import { getBaseName } from '@Domain/path';
 import type { FileEntry } from '@Services/Storage/fileStore';
 import { readDirectoryTree } from './directoryTree';
 import { recreateList, syncList } from './listSync';
 import { deleteLocalCopy, getDeletedListDetails, setListPath, untrackList } from './listTracking';
 import { getFileStamp } from './locationFiles';
 import type { LocationSession } from './locationSession';
+import { type NewFiles, takeMovedFile } from './movedFiles';
 import { getLockedListIds } from './sessionState';
 import { runLibraryOperation } from './sessionStorage';
 import {
@@ -36,28 +36,18 @@ async function syncKnownLists(
   return missingLists;
 }
 
-/** Reads files that no known list accounts for, and groups them by list id. */
-async function readNewFiles(
-  session: LocationSession,
-  paths: Iterable<string>,
-): Promise<Map<string | null, TrackedList[]>> {
-  const newListsById = new Map<string | null, TrackedList[]>();
+async function readNewFiles(session: LocationSession, paths: Iterable<string>): Promise<NewFiles> {
+  const newFiles: NewFiles = new Map();
   for (const path of paths) {
     const tracked = createTrackedList(path);
     await syncList(session, tracked);
     if (hasErrorCode(tracked, 'notFound')) continue;
     const listId = getFileListId(tracked);
-    const group = newListsById.get(listId) ?? [];
+    const group = newFiles.get(listId) ?? [];
     group.push(tracked);
-    newListsById.set(listId, group);
+    newFiles.set(listId, group);
   }
-  return newListsById;
-}
-
-/** Removes and returns the candidate with the same file name as `tracked`, or else the first. */
-function takeMovedFile(tracked: TrackedList, candidates: TrackedList[]): TrackedList | undefined {
-  const index = candidates.findIndex(({ path }) => getBaseName(path) === getBaseName(tracked.path));
-  return candidates.splice(Math.max(index, 0), 1)[0];
+  return newFiles;
 }
 
 async function followMove(
@@ -76,12 +66,16 @@ async function removeDeletedList(
   tracked: TrackedList,
   lockedListIds: ReadonlySet<string>,
 ): Promise<void> {
+  const { summary, path } = tracked;
+  const copyText = summary && (await session.localCopies.readCopy(summary.id, path));
+  if (copyText !== null) {
+    const details = getDeletedListDetails(tracked, lockedListIds);
+    // If this rejects, the list stays tracked and the next scan tries again.
+    await session.deletedLists.addList(details, new TextEncoder().encode(copyText));
+  }
+  // The save of an edit made in the meantime writes the file again.
+  if (hasUnsavedEdits(tracked)) return;
   untrackList(session, tracked);
-  if (tracked.summary === null) return;
-  const copyText = await session.localCopies.readCopy(tracked.summary.id, tracked.path);
-  if (copyText === null) return;
-  const details = getDeletedListDetails(tracked, lockedListIds);
-  await session.deletedLists.addList(details, new TextEncoder().encode(copyText));
   await deleteLocalCopy(session, tracked);
 }
 
@@ -89,14 +83,13 @@ async function runScan(session: LocationSession): Promise<void> {
   session.queuedScan = null;
   const { directoryPaths, listFilesByPath, error } = await readDirectoryTree(session.files);
   const missingLists = await syncKnownLists(session, listFilesByPath);
-  const newListsById = await readNewFiles(session, listFilesByPath.keys());
+  const newFiles = await readNewFiles(session, listFilesByPath.keys());
   const lockedListIds = getLockedListIds(session);
 
   if (error === null) session.directoryPaths.clear();
   for (const path of directoryPaths) session.directoryPaths.add(path);
   for (const tracked of missingLists) {
-    const listId = getFileListId(tracked);
-    const movedFile = listId && takeMovedFile(tracked, newListsById.get(listId) ?? []);
+    const movedFile = await takeMovedFile(session.files, tracked, newFiles);
     if (movedFile) {
       await followMove(session, tracked, movedFile.path);
     } else if (hasUnsavedEdits(tracked)) {
@@ -108,7 +101,7 @@ async function runScan(session: LocationSession): Promise<void> {
       );
     }
   }
-  for (const tracked of [...newListsById.values()].flat()) session.lists.set(tracked.key, tracked);
+  for (const tracked of [...newFiles.values()].flat()) session.lists.set(tracked.key, tracked);
   session.status = error === null ? 'ready' : 'unavailable';
   session.error = error;
 }

@@ -6,6 +6,7 @@ import {
   createDocument,
   createTrackedList,
   getCurrentSummary,
+  getFileListId,
   hasUnsavedEdits,
   type TrackedList,
 } from './trackedList';
@@ -39,13 +40,21 @@ export function loadUnsavedEdits(session: LocationSession): Promise<void> {
   return session.unsavedEditsLoad;
 }
 
+/** True when `tracked`, loaded ahead of the index, has taken over the path of the list `listId`. */
+function hasOtherId(tracked: TrackedList, listId: string): boolean {
+  const summary = getCurrentSummary(tracked);
+  return summary !== null && summary.id !== listId && getFileListId(tracked) !== listId;
+}
+
 async function trackIndexedLists(session: LocationSession): Promise<void> {
   await loadUnsavedEdits(session);
   const { directoryPaths, lists } = await session.index.readIndex();
   const trackedByPath = new Map([...session.lists.values()].map((list) => [list.path, list]));
   session.directoryPaths = new Set(directoryPaths);
   for (const { path, fileStamp, summary } of lists) {
-    const tracked = trackedByPath.get(path) ?? createTrackedList(path);
+    const knownList = trackedByPath.get(path);
+    const tracked =
+      knownList && !hasOtherId(knownList, summary.id) ? knownList : createTrackedList(path);
     if (getCurrentSummary(tracked) !== null) continue;
     tracked.summary = summary;
     tracked.fileStamp = fileStamp;
