@@ -2,13 +2,13 @@ import { createId } from './id';
 import type { ListFile } from './list';
 
 /** Returns an independent list: it, its tasks and their subtasks all have new ids. */
-export function assignNewIds(list: ListFile): ListFile {
+export function assignNewIds(list: ListFile, generateId = createId): ListFile {
   const tasks = list.tasks.map((task) => ({
     ...task,
-    id: createId(),
-    subtasks: task.subtasks.map((subtask) => ({ ...subtask, id: createId() })),
+    id: generateId(),
+    subtasks: task.subtasks.map((subtask) => ({ ...subtask, id: generateId() })),
   }));
-  return { ...list, id: createId(), tasks };
+  return { ...list, id: generateId(), tasks };
 }
 
 /** Locks `list` if the content that it replaces or copies `isLocked`. Never unlocks it. */

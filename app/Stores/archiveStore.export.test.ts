@@ -1,3 +1,4 @@
+import { MAX_LIST_BYTES } from '@Domain/limits';
 import { strFromU8, unzipSync } from 'fflate';
 import { CLOUD_LOCATION } from '../../dev/fakeStorage';
 import { createArchiveHarness } from '../../tests/support/createArchiveHarness';
@@ -49,6 +50,17 @@ it('copies an unreadable list byte for byte', async () => {
   app.files.putFile('Broken.sheaf', bytes);
 
   expect(unzipSync(await app.exportZip())['lists/Broken.sheaf']).toEqual(bytes);
+});
+
+it('exports the other lists, and names a file over the size limit as skipped', async () => {
+  const app = await createArchiveHarness({ files: { 'Kitchen.sheaf': createList() } });
+  app.files.putFile('Huge.sheaf', new Uint8Array(MAX_LIST_BYTES + 1));
+
+  await app.archive.exportData();
+
+  expect(app.archive.getState().job).toMatchObject({
+    summary: { listCount: 1, oversizedNames: ['Huge'] },
+  });
 });
 
 it('exports the local copies while the location is unreachable', async () => {

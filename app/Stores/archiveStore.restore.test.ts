@@ -1,16 +1,11 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
-import { createArchiveHarness } from '../../tests/support/createArchiveHarness';
+import { strToU8 } from 'fflate';
+import { createArchiveHarness, exportSeed } from '../../tests/support/createArchiveHarness';
 import { createList, createTasks } from '../../tests/support/listFixtures';
-import { createCheckins, createCountdown, createHabit } from '../../tests/support/trackerFixtures';
 
 jest.useFakeTimers({ now: new Date(2027, 0, 9) });
 
 const kitchen = createList({ tasks: createTasks(['Buy paint']) });
 const editedKitchen = { ...kitchen, tasks: createTasks(['Order tiles']) };
-
-async function exportSeed(seed: Parameters<typeof createArchiveHarness>[0]) {
-  return (await createArchiveHarness(seed)).exportZip();
-}
 
 function exportKitchen() {
   return exportSeed({ files: { 'Kitchen.sheaf': kitchen } });
@@ -58,6 +53,35 @@ it('gives a differing list new ids', async () => {
   const copy = app.getSavedList('Kitchen (restored).sheaf');
   expect(copy.id).not.toBe(kitchen.id);
   expect(copy.tasks[0].id).not.toBe(kitchen.tasks[0].id);
+});
+
+it('adds one copy of a differing list when an export is restored twice', async () => {
+  const app = await createArchiveHarness({ files: { 'Kitchen.sheaf': editedKitchen } });
+
+  await app.restoreZip(await exportKitchen());
+  await app.restoreZip(await exportKitchen());
+
+  expect(app.getEntryPaths()).toEqual(['Kitchen (restored).sheaf', 'Kitchen.sheaf']);
+});
+
+it('adds another copy once the first was edited', async () => {
+  const app = await createArchiveHarness({ files: { 'Kitchen.sheaf': editedKitchen } });
+  await app.restoreZip(await exportKitchen());
+  await app.addTask(app.getKey('Kitchen (restored).sheaf'), 'Sand');
+
+  await app.restoreZip(await exportKitchen());
+
+  expect(app.getSavedTitles('Kitchen (restored) (2).sheaf')).toEqual(['Buy paint']);
+});
+
+it('adds an unreadable file once when another list has its path', async () => {
+  const zipBytes = await exportSeed({ files: { 'Kitchen.sheaf': '{' } });
+  const app = await createArchiveHarness({ files: { 'Kitchen.sheaf': kitchen } });
+
+  await app.restoreZip(zipBytes);
+  await app.restoreZip(zipBytes);
+
+  expect(app.getEntryPaths()).toEqual(['Kitchen (2).sheaf', 'Kitchen.sheaf']);
 });
 
 it('locks the copy of a list that was locked after the export', async () => {
@@ -119,41 +143,6 @@ it('restores a list beside its file that has become unreadable', async () => {
   await app.restoreZip(zipBytes);
 
   expect(app.getSavedTitles('Kitchen (2).sheaf')).toEqual(['Buy paint']);
-});
-
-it('restores countdowns', async () => {
-  const countdowns = [createCountdown()];
-  const app = await createArchiveHarness();
-
-  await app.restoreZip(await exportSeed({ countdowns }));
-
-  expect(app.countdowns.getState().countdowns).toEqual(countdowns);
-});
-
-it('unites the check-ins of a habit that exists on both sides', async () => {
-  const habit = createHabit({ checkins: createCheckins('2027-01-08', 1) });
-  const app = await createArchiveHarness({
-    habits: [{ ...habit, checkins: createCheckins('2027-01-09', 1) }],
-  });
-
-  await app.restoreZip(await exportSeed({ habits: [habit] }));
-
-  expect(app.habits.getState().habits[0].checkins).toEqual([
-    { date: '2027-01-08', count: 1 },
-    { date: '2027-01-09', count: 1 },
-  ]);
-});
-
-it('restores the lists and reports an unreadable habits file', async () => {
-  const entries = { ...unzipSync(await exportKitchen()), 'habits.json': strToU8('{') };
-  const app = await createArchiveHarness();
-
-  expect(await app.restoreZip(zipSync(entries))).toMatchObject({
-    summary: {
-      listCounts: { addedCount: 1 },
-      trackerOutcomes: [{ collection: 'habits', error: { problem: { kind: 'invalidJson' } } }],
-    },
-  });
 });
 
 it('fails while the location is unreachable', async () => {

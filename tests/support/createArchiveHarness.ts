@@ -46,3 +46,8 @@ export async function createArchiveHarness({
     },
   };
 }
+
+/** Resolves to the export of another device that holds `seed`. */
+export async function exportSeed(seed: Parameters<typeof createArchiveHarness>[0]) {
+  return (await createArchiveHarness(seed)).exportZip();
+}

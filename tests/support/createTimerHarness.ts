@@ -9,7 +9,7 @@ import { createList, createSubtask, createTask } from './listFixtures';
 
 const LIST_PATH = 'Kitchen.sheaf';
 
-function addTimerStore(listStores: ReturnType<typeof launchListStores>) {
+export function addTimerStore(listStores: ReturnType<typeof launchListStores>) {
   const { storage, keyValueStore } = listStores;
   const keepAwake = createFakeKeepAwake();
   const lock = createLockStore({

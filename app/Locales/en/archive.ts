@@ -2,6 +2,10 @@ export const archive = {
   fileName: 'Sheaf export %{date}.zip',
   copyName: '%{name} (restored)',
   skipped: { one: '1 list was skipped', other: '%{count} lists were skipped' },
+  skipReason: {
+    notDownloaded: 'Not downloaded to this phone: %{names}',
+    tooLarge: 'Larger than %{maxMegabytes} MB: %{names}',
+  },
   export: {
     label: 'Export all data',
     running: 'Exporting',
@@ -9,7 +13,6 @@ export const archive = {
     done: 'Export created',
     description: 'Everything is in one zip file. Anyone who has it can read it, so keep it safe.',
     retry: 'Try again',
-    skipReason: 'Not downloaded to this phone: %{names}',
   },
   restore: {
     label: 'Restore from an export',
@@ -18,7 +21,6 @@ export const archive = {
     done: 'Restore complete',
     description: 'Nothing that you already had was overwritten.',
     retry: 'Choose a file',
-    skipReason: 'Larger than %{maxMegabytes} MB: %{names}',
     notRestored: 'Not restored',
     addedCount: '%{count} added',
     copiedCount: { one: '1 added as a copy', other: '%{count} added as copies' },

@@ -20,7 +20,7 @@ export const ManifestSchema = v.object({
 
 export type Manifest = v.InferOutput<typeof ManifestSchema>;
 
-/** A list file. `path` is relative to the location. */
+/** `path` is relative to the location, or to app storage for a quarantined file. */
 export interface ArchivedFile {
   path: string;
   bytes: Uint8Array;

@@ -15,6 +15,7 @@ interface ArchiveWriter {
   addDirectory: (path: string) => void;
   addListFile: (file: ArchivedFile) => void;
   addTrackerFile: (collection: TrackerCollection, bytes: Uint8Array) => void;
+  addQuarantinedFile: (file: ArchivedFile) => void;
   /** Adds the manifest and returns the zip. */
   finishArchive: () => Uint8Array;
 }
@@ -52,6 +53,7 @@ export function createArchiveWriter(): ArchiveWriter {
     addDirectory: (path) => addEntry(`${LISTS_PREFIX}${path}/`, new Uint8Array()),
     addListFile: ({ path, bytes }) => addEntry(`${LISTS_PREFIX}${path}`, bytes),
     addTrackerFile: (collection, bytes) => addEntry(getTrackerFileName(collection), bytes),
+    addQuarantinedFile: ({ path, bytes }) => addEntry(path, bytes),
     finishArchive: () => {
       const manifest: Manifest = { formatVersion: LIST_FORMAT_VERSION, entryNames };
       addEntry(MANIFEST_NAME, strToU8(`${JSON.stringify(manifest, null, 2)}\n`));

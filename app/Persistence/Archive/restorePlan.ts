@@ -1,12 +1,15 @@
-import { foldName, getDisplayName, LIST_FILE_EXTENSION, toSafeName } from '@Domain/fileName';
+import { areBytesEqual } from '@Domain/byteEquality';
+import { getDisplayName } from '@Domain/fileName';
 import { isJsonEqual } from '@Domain/jsonEquality';
 import type { ListFile, ListKey } from '@Domain/list';
 import { assignNewIds, inheritLock } from '@Domain/listCopy';
 import type { ListEntry } from '@Domain/listEntry';
 import { serializeListFile } from '@Domain/listFile';
-import { getParentPath, joinPath } from '@Domain/path';
+import { isTooLargeError, ListFileError } from '@Domain/listFileError';
+import { getParentPath } from '@Domain/path';
 import { getText } from '@Locales/getText';
 import { strToU8 } from 'fflate';
+import { buildListPath } from '../Lists/locationFiles';
 import type { ArchivedFile, ArchivedList } from './archiveFormat';
 
 interface ListReader {
@@ -22,46 +25,54 @@ interface RestorePlan {
   identicalCount: number;
 }
 
-/** A readable list is matched by its id wherever it is, and an unreadable file by its path. */
-function getMatchKey(listId: string | undefined, path: string): string {
-  return listId === undefined ? `path:${foldName(path)}` : `id:${listId}`;
+/** Returns `list` without `updatedAt` and its ids, which differ between copies of one content. */
+function getComparableContent(list: ListFile): ListFile {
+  return assignNewIds({ ...list, updatedAt: '' }, () => '');
 }
 
-function groupByMatchKey(entries: ListEntry[]): Map<string, ListEntry[]> {
-  const entriesByMatchKey = new Map<string, ListEntry[]>();
-  for (const entry of entries) {
-    const matchKey = getMatchKey(entry.summary?.id, entry.path);
-    entriesByMatchKey.set(matchKey, [...(entriesByMatchKey.get(matchKey) ?? []), entry]);
-  }
-  return entriesByMatchKey;
-}
-
-async function hasSameContent(
-  { list, bytes }: ArchivedList,
-  entry: ListEntry,
+async function containsList(
+  entries: ListEntry[],
+  list: ListFile,
   reader: ListReader,
 ): Promise<boolean> {
-  if (entry.status === 'notDownloaded') return false;
-  if (list === null) {
-    const existingBytes = await reader.readListBytes(entry.key);
-    return (
-      bytes.length === existingBytes.length &&
-      bytes.every((byte, index) => byte === existingBytes[index])
-    );
+  for (const { key, status } of entries) {
+    if (status !== 'ready') continue;
+    const existingList = await reader.readList(key);
+    if (isJsonEqual(getComparableContent(existingList), getComparableContent(list))) return true;
   }
-  const existingList = await reader.readList(entry.key);
-  return isJsonEqual(list, { ...existingList, updatedAt: list.updatedAt });
+  return false;
 }
 
-function buildCopyFile(path: string, list: ListFile, matchingEntries: ListEntry[]): ArchivedFile {
+async function containsUnreadableFile(
+  entries: ListEntry[],
+  bytes: Uint8Array,
+  reader: ListReader,
+): Promise<boolean> {
+  for (const { key, error } of entries) {
+    if (!(error instanceof ListFileError) || isTooLargeError(error)) continue;
+    if (areBytesEqual(await reader.readListBytes(key), bytes)) return true;
+  }
+  return false;
+}
+
+function buildCopy(path: string, list: ListFile, matchingEntries: ListEntry[]): ListFile {
   const name = getText('archive.copyName', { name: getDisplayName(path, list.name) });
   // The lock follows the list id, so a copy with a new id has to carry it.
   const isLocked = matchingEntries.some((entry) => entry.isLocked);
-  const copy = inheritLock(assignNewIds({ ...list, name }), isLocked);
-  return {
-    path: joinPath(getParentPath(path), `${toSafeName(name)}${LIST_FILE_EXTENSION}`),
-    bytes: strToU8(serializeListFile(copy)),
-  };
+  return inheritLock(assignNewIds({ ...list, name }), isLocked);
+}
+
+function groupEntries(
+  entries: ListEntry[],
+  field: 'id' | 'name',
+): Map<string | undefined, ListEntry[]> {
+  const groups = new Map<string | undefined, ListEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(entry.summary?.[field]) ?? [];
+    group.push(entry);
+    groups.set(entry.summary?.[field], group);
+  }
+  return groups;
 }
 
 /** Decides which files to add to a location that holds `entries`. It replaces none. */
@@ -70,18 +81,32 @@ export async function planRestore(
   entries: ListEntry[],
   reader: ListReader,
 ): Promise<RestorePlan> {
-  const entriesByMatchKey = groupByMatchKey(entries);
-  const plan: RestorePlan = { missingFiles: [], copyFiles: [], identicalCount: 0 };
+  const entriesById = groupEntries(entries, 'id');
+  const entriesByName = groupEntries(entries, 'name');
+  const missingFiles: ArchivedFile[] = [];
+  const copyFiles: ArchivedFile[] = [];
 
-  for (const archivedList of archivedLists) {
-    const { path, bytes, list } = archivedList;
-    const matchingEntries = entriesByMatchKey.get(getMatchKey(list?.id, path)) ?? [];
-    const comparisons = await Promise.all(
-      matchingEntries.map((entry) => hasSameContent(archivedList, entry, reader)),
-    );
-    if (comparisons.includes(true)) plan.identicalCount += 1;
-    else if (list === null || matchingEntries.length === 0) plan.missingFiles.push({ path, bytes });
-    else plan.copyFiles.push(buildCopyFile(path, list, matchingEntries));
+  for (const { path, bytes, list } of archivedLists) {
+    if (list === null) {
+      if (!(await containsUnreadableFile(entries, bytes, reader)))
+        missingFiles.push({ path, bytes });
+      continue;
+    }
+    const matchingEntries = entriesById.get(list.id);
+    if (matchingEntries === undefined) {
+      missingFiles.push({ path, bytes });
+      continue;
+    }
+    if (await containsList(matchingEntries, list, reader)) continue;
+    const copy = buildCopy(path, list, matchingEntries);
+    // An earlier restore of the same export can have added this copy.
+    if (await containsList(entriesByName.get(copy.name) ?? [], copy, reader)) continue;
+    copyFiles.push({
+      path: buildListPath(getParentPath(path), copy.name),
+      bytes: strToU8(serializeListFile(copy)),
+    });
   }
-  return plan;
+
+  const identicalCount = archivedLists.length - missingFiles.length - copyFiles.length;
+  return { missingFiles, copyFiles, identicalCount };
 }

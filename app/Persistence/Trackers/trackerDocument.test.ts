@@ -132,12 +132,14 @@ describe('an unreadable file', () => {
     expect(files.getFileText('habits.json')).toBe(text);
   });
 
-  it('refuses a restore', async () => {
-    const { document } = await createHarness(text);
+  it.each([
+    ['holds no items', serializeHabits(), 'Unsupported formatVersion'],
+    ['is unreadable too', '{', 'Invalid JSON'],
+  ])('stays in place when the restored file %s', async (_title, restoredText, expectedMessage) => {
+    const { document, files } = await createHarness(text);
 
-    expect(() => document.prepareRestore(serializeHabits(habit))).toThrow(
-      'Unsupported formatVersion',
-    );
+    await expect(document.restoreFile(restoredText)).rejects.toThrow(expectedMessage);
+    expect(files.getFileText('habits.json')).toBe(text);
   });
 
   it('is exported byte for byte', async () => {
@@ -161,9 +163,9 @@ describe('export and restore', () => {
     const checkedHabit = setCheckinCount(habit, '2027-01-05', 1);
     const newHabit = createHabit({ name: 'Read' });
 
-    const counts = await document.prepareRestore(
+    const counts = await document.restoreFile(
       serializeHabits({ ...checkedHabit, name: 'Old' }, newHabit),
-    )();
+    );
 
     expect(counts).toEqual({ addedCount: 1, mergedCount: 1, skippedCount: 0 });
     expect(getSavedHabits()).toEqual([checkedHabit, newHabit]);
@@ -172,17 +174,17 @@ describe('export and restore', () => {
   it('skips an identical item', async () => {
     const { document } = await createHarness();
 
-    const counts = await document.prepareRestore(serializeHabits(habit))();
+    const counts = await document.restoreFile(serializeHabits(habit));
 
     expect(counts).toEqual({ addedCount: 0, mergedCount: 0, skippedCount: 1 });
   });
 
   it('rejects a restore that cannot be saved', async () => {
     const { document, files } = await createHarness();
-    const applyRestore = document.prepareRestore(serializeHabits(createHabit()));
-
     files.behavior.isDiskFull = true;
 
-    await expect(applyRestore()).rejects.toMatchObject({ code: 'diskFull' });
+    await expect(document.restoreFile(serializeHabits(createHabit()))).rejects.toMatchObject({
+      code: 'diskFull',
+    });
   });
 });

@@ -1,4 +1,5 @@
 import { findItemIndex, insertItem, removeItem, updateItem } from '@Domain/itemEdits';
+import { ListFileError } from '@Domain/listFileError';
 import type { TrackerFile, TrackerFormat } from '@Domain/trackerFile';
 import { type TrackerRestoreCounts, uniteTrackers } from '@Domain/trackerRestore';
 import type { KeyValueStore } from '@Services/KeyValue/keyValueStore';
@@ -6,6 +7,7 @@ import type { Lifecycle } from '@Services/Lifecycle/lifecycle';
 import type { Storage } from '@Services/Storage/storage';
 import { createDebouncer, WRITE_DEBOUNCE_MS } from '../debouncer';
 import { createSerialQueue } from '../serialQueue';
+import { quarantineFile } from './quarantine';
 import { createTrackerFileAccess } from './trackerFileAccess';
 
 export interface TrackerFileState {
@@ -32,10 +34,10 @@ export interface TrackerFileActions {
   /** Resolves to the current items, the bytes of an unreadable file, or null with no items. */
   exportFile: () => Promise<Uint8Array | null>;
   /**
-   * Throws if `text` or the app's own file is unreadable. The returned function adds new items,
-   * unites the history of the others, and resolves once that is saved.
+   * Adds the new items in `text`, unites the history of the others, and resolves once that is
+   * saved. If the app's own file is unreadable and `text` has items, the file is quarantined first.
    */
-  prepareRestore: (text: string) => () => Promise<TrackerRestoreCounts>;
+  restoreFile: (text: string) => Promise<TrackerRestoreCounts>;
 }
 
 /** Each edit throws unless `status` is `ready`, so an unreadable file is never replaced. */
@@ -115,7 +117,13 @@ export function createTrackerDocument<Item extends { id: string }>(
     if (fileState.status === 'loading') await enqueueOperation(loadFile);
   }
 
-  async function restoreItems(restoredItems: Item[]): Promise<TrackerRestoreCounts> {
+  async function restoreFile(text: string): Promise<TrackerRestoreCounts> {
+    const restoredItems = parseFile(text).items;
+    await enqueueOperation(loadFile);
+    if (fileState.loadError instanceof ListFileError && restoredItems.length > 0) {
+      await quarantineFile(storage.privateFiles, fileName);
+      await enqueueOperation(loadFile);
+    }
     const { items, counts } = uniteTrackers(file.items, restoredItems, uniteHistory);
     setItems(items);
     await enqueueOperation(writeFile);
@@ -141,11 +149,7 @@ export function createTrackerDocument<Item extends { id: string }>(
       if (fileState.status === 'unreadable') return storage.privateFiles.readBytes(fileName);
       return file.items.length === 0 ? null : new TextEncoder().encode(serializeFile(file));
     },
-    prepareRestore: (text) => {
-      assertReady();
-      const { items } = parseFile(text);
-      return () => restoreItems(items);
-    },
+    restoreFile,
     addItem: (item) => setItems([...file.items, item]),
     editItem: (itemId, update) => setItems(updateItem(file.items, itemId, update)),
     deleteItem: (itemId) => {

@@ -1,5 +1,7 @@
+import { isTooLargeError } from '@Domain/listFileError';
 import { TRACKER_COLLECTIONS } from '@Persistence/Archive/archiveFormat';
 import { createArchiveWriter } from '@Persistence/Archive/archiveWriter';
+import { readQuarantinedFiles } from '@Persistence/Trackers/quarantine';
 import type { ProgressListener } from '../libraryStore';
 import type { DataStores } from './archiveDependencies';
 
@@ -8,7 +10,9 @@ export interface ExportSummary {
   countdownCount: number;
   habitCount: number;
   /** The lists that are not downloaded, and so not in the export. */
-  skippedNames: string[];
+  notDownloadedNames: string[];
+  /** The files over the size limit, which are not in the export either. */
+  oversizedNames: string[];
 }
 
 /** Zips the current content of every list, including unsaved edits, with countdowns and habits. */
@@ -16,10 +20,13 @@ export async function buildExport(
   stores: DataStores,
   onProgress: ProgressListener,
 ): Promise<{ zipBytes: Uint8Array; summary: ExportSummary }> {
-  const { library, documents, countdowns, habits } = stores;
+  const { storage, library, documents, countdowns, habits } = stores;
   const { directoryPaths, entries } = library.getState();
-  const exportedEntries = entries.filter(({ status }) => status !== 'notDownloaded');
-  const skippedEntries = entries.filter(({ status }) => status === 'notDownloaded');
+  const exportedEntries = entries.filter(
+    ({ status, error }) => status !== 'notDownloaded' && !isTooLargeError(error),
+  );
+  const notDownloadedEntries = entries.filter(({ status }) => status === 'notDownloaded');
+  const oversizedEntries = entries.filter(({ error }) => isTooLargeError(error));
   const writer = createArchiveWriter();
 
   directoryPaths.forEach(writer.addDirectory);
@@ -31,6 +38,7 @@ export async function buildExport(
     const bytes = await stores[collection].exportFile();
     if (bytes !== null) writer.addTrackerFile(collection, bytes);
   }
+  (await readQuarantinedFiles(storage.privateFiles)).forEach(writer.addQuarantinedFile);
   onProgress(exportedEntries.length, exportedEntries.length);
 
   return {
@@ -39,7 +47,8 @@ export async function buildExport(
       listCount: exportedEntries.length,
       countdownCount: countdowns.getState().countdowns.length,
       habitCount: habits.getState().habits.length,
-      skippedNames: skippedEntries.map(({ name }) => name),
+      notDownloadedNames: notDownloadedEntries.map(({ name }) => name),
+      oversizedNames: oversizedEntries.map(({ name }) => name),
     },
   };
 }

@@ -49,10 +49,8 @@ async function restoreTrackerFile(
   collection: TrackerCollection,
   bytes: Uint8Array,
 ): Promise<TrackerOutcome> {
-  await stores[collection].waitUntilLoaded();
   try {
-    const restoreItems = stores[collection].prepareRestore(strFromU8(bytes));
-    return { collection, counts: await restoreItems() };
+    return { collection, counts: await stores[collection].restoreFile(strFromU8(bytes)) };
   } catch (error) {
     return { collection, error };
   }

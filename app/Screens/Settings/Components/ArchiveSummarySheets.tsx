@@ -37,7 +37,12 @@ export function ExportSummarySheet({
   onClose,
 }: SummaryProps<ExportSummary>): ReactElement {
   return (
-    <SummarySheet operation="export" skippedNames={summary.skippedNames} onClose={onClose}>
+    <SummarySheet
+      operation="export"
+      notDownloadedNames={summary.notDownloadedNames}
+      oversizedNames={summary.oversizedNames}
+      onClose={onClose}
+    >
       <CollectionRow collection="lists" value={String(summary.listCount)} />
       <CollectionRow collection="countdowns" value={String(summary.countdownCount)} />
       <CollectionRow collection="habits" value={String(summary.habitCount)} />
@@ -59,7 +64,7 @@ export function RestoreSummarySheet({
 }: SummaryProps<RestoreSummary>): ReactElement {
   const { colors } = useTheme();
   return (
-    <SummarySheet operation="restore" skippedNames={summary.oversizedNames} onClose={onClose}>
+    <SummarySheet operation="restore" oversizedNames={summary.oversizedNames} onClose={onClose}>
       <CollectionRow collection="lists" value={describeRestoreCounts(summary.listCounts)} />
       {summary.trackerOutcomes.map(({ collection, ...outcome }) =>
         'counts' in outcome ? (
@@ -91,16 +96,37 @@ function CollectionRow({ collection, ...rowProps }: CollectionRowProps): ReactEl
   return <Row icon={icon} label={getText(labelKey)} {...rowProps} />;
 }
 
+interface SkippedListsBannerProps {
+  reason: 'notDownloaded' | 'tooLarge';
+  names: string[];
+}
+
+function SkippedListsBanner({ reason, names }: SkippedListsBannerProps): ReactNode {
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      icon={TriangleAlert}
+      title={getText('archive.skipped', { count: names.length })}
+      description={getText(`archive.skipReason.${reason}`, {
+        names: names.join(', '),
+        maxMegabytes: MAX_LIST_BYTES / BYTES_PER_MEGABYTE,
+      })}
+    />
+  );
+}
+
 interface SummarySheetProps {
   operation: ArchiveOperation;
-  skippedNames: string[];
+  notDownloadedNames?: string[];
+  oversizedNames: string[];
   onClose: () => void;
   children: ReactNode;
 }
 
 function SummarySheet({
   operation,
-  skippedNames,
+  notDownloadedNames = [],
+  oversizedNames,
   onClose,
   children,
 }: SummarySheetProps): ReactElement {
@@ -112,16 +138,8 @@ function SummarySheet({
       </AppText>
       <AppText isSecondary>{getText(`archive.${operation}.description`)}</AppText>
       <RowGroup>{children}</RowGroup>
-      {skippedNames.length > 0 && (
-        <Banner
-          icon={TriangleAlert}
-          title={getText('archive.skipped', { count: skippedNames.length })}
-          description={getText(`archive.${operation}.skipReason`, {
-            names: skippedNames.join(', '),
-            maxMegabytes: MAX_LIST_BYTES / BYTES_PER_MEGABYTE,
-          })}
-        />
-      )}
+      <SkippedListsBanner reason="notDownloaded" names={notDownloadedNames} />
+      <SkippedListsBanner reason="tooLarge" names={oversizedNames} />
       <Button label={getText('common.done')} onPress={() => onClose()} />
     </Sheet>
   );
