@@ -1,3 +1,5 @@
+import { AppText } from '@Components/AppText';
+import { IconButton } from '@Components/IconButton';
 import { Row } from '@Components/Row';
 import { RowGroup } from '@Components/RowGroup';
 import { SectionHeader } from '@Components/SectionHeader';
@@ -5,6 +7,7 @@ import { buildTheme } from '@Constants/theme';
 import { ThemeContext } from '@Contexts/ThemeContext';
 import Database from 'lucide-react-native/icons/database';
 import Eye from 'lucide-react-native/icons/eye';
+import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -31,6 +34,14 @@ export function MenuPanel({ launcher, onClose }: MenuPanelProps): ReactElement {
         style={[StyleSheet.absoluteFill, styles.panel]}
         contentContainerStyle={styles.content}
       >
+        <SectionHeader
+          title="Developer menu"
+          trailing={<IconButton icon={X} label="Close the developer menu" onPress={onClose} />}
+        />
+        <AppText variant="caption" color={MENU_THEME.colors.textSecondary}>
+          An item with a database icon replaces all data and relaunches the app. A bolt changes a
+          stand-in while the app runs, and an eye previews the widgets.
+        </AppText>
         {MENU_SECTIONS.map((section) => (
           <Fragment key={section.title}>
             <SectionHeader title={section.title} />
@@ -58,5 +69,5 @@ export function MenuPanel({ launcher, onClose }: MenuPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: MENU_THEME.colors.background },
-  content: { paddingHorizontal: 24, paddingVertical: 56 },
+  content: { gap: 4, paddingHorizontal: 24, paddingVertical: 56 },
 });

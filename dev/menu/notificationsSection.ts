@@ -1,8 +1,5 @@
-import type { FakeServices } from '../createFakeServices';
 import type { FakeNotifier } from '../fakeNotifier';
-import type { MenuSection } from './menuSection';
-
-type MenuAction = (fakes: FakeServices) => void;
+import type { MenuAction, MenuSection } from './menuSection';
 
 /** Imitates a visit to the system settings: `changeSettings`, then a return to the foreground. */
 function createSettingsAction(changeSettings: (notifier: FakeNotifier) => void): MenuAction {
