@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getQuickAdd, getRowTitles, renderListDetail } from '../support/listDetailDriver';
 import { createTasks } from '../support/listFixtures';
+import { advanceTime } from '../support/renderApp';
 
 const DATE_CHIP = { name: 'Remove due date Tomorrow 14:00' };
 
@@ -19,6 +20,17 @@ it('adds a task with the Add button', async () => {
   await pressButton('Add');
 
   expect(getRowTitles()).toEqual(['Tape']);
+});
+
+it('has a task in the file when the app is backgrounded 100 ms later and killed', async () => {
+  const { submitTitle, setAppPhase, relaunchApp, readTasks } = await renderListDetail();
+  await submitTitle('Tape');
+
+  await advanceTime(100);
+  await setAppPhase('background');
+  await relaunchApp();
+
+  expect(await readTasks()).toMatchObject([{ title: 'Tape' }]);
 });
 
 it('trims the title', async () => {

@@ -69,6 +69,17 @@ it('keeps the current premium theme after a refund', async () => {
   expect(getRadio('Rose')).toBeChecked();
 });
 
+it('opens the Paywall for a premium theme after a refund', async () => {
+  const { fakes, user, openTab, setAppPhase } = await renderApp({ pro: true });
+  fakes.billing.setOwned(false);
+  await setAppPhase('active');
+  await openTab('Settings');
+
+  await user.press(getRadio('Violet'));
+
+  expect(screen.getByRole('listitem', { selected: true })).toHaveTextContent('Premium themes');
+});
+
 it('opens the privacy page', async () => {
   const { openTab, pressButton } = await renderApp();
   await openTab('Settings');

@@ -34,6 +34,17 @@ describe('a free user', () => {
     expect(screen.getByHintText('Needs Sheaf Pro')).toHaveAccessibleName('Pomodoro');
   });
 
+  it('continues with the Pomodoro after buying Pro for it', async () => {
+    const { pressButton, pressRadio } = await renderTaskDetail();
+    await pressButton('Focus');
+
+    await pressRadio('Pomodoro');
+    await pressButton('Unlock for $4.99');
+    await pressButton('Continue');
+
+    expect(screen.getByRole('timer', { name: '25:00' })).toBeOnTheScreen();
+  });
+
   it('gets the Paywall for a subtask timer', async () => {
     const { pressButton } = await renderTaskDetail({ task });
 
