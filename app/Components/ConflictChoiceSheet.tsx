@@ -19,12 +19,15 @@ import { getText } from '@Locales/getText';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
+
+/** With less room for each at the default text size, the two sides stack. */
+const MIN_SIDE_WIDTH = 156;
 
 interface ConflictChoiceSheetProps {
   listKey: ListKey;
@@ -42,7 +45,7 @@ export function ConflictChoiceSheet({ listKey, onClose }: ConflictChoiceSheetPro
     <Sheet onClose={onClose}>
       <View style={styles.header}>
         <IconTile icon={GitMerge} hueId="amber" />
-        <AppText variant="cardTitle" isSecondary numberOfLines={2} style={styles.cell}>
+        <AppText variant="cardTitle" isSecondary numberOfLines={2} style={styles.name}>
           {entry.name}
         </AppText>
       </View>
@@ -63,6 +66,7 @@ function ConflictChoices({ entry, conflict }: ConflictChoicesProps): ReactElemen
   const { documents, lock } = useStores();
   const isHidden = useIsContentHidden(toLockableContent(entry));
   const { runAction, isPending, errorText } = useAsyncAction();
+  const sideStyle = [styles.side, { flexBasis: MIN_SIDE_WIDTH * useWindowDimensions().fontScale }];
 
   function renderChoice(resolution: ConflictResolution): ReactElement {
     const isRecommended = resolution === (conflict.canMerge ? 'merge' : 'reload');
@@ -72,7 +76,6 @@ function ConflictChoices({ entry, conflict }: ConflictChoicesProps): ReactElemen
         variant={isRecommended ? 'primary' : 'secondary'}
         disabled={isPending}
         onPress={() => runAction(() => documents.resolveConflict(entry.key, resolution))}
-        style={resolution !== 'merge' && styles.pairedButton}
       />
     );
   }
@@ -94,12 +97,14 @@ function ConflictChoices({ entry, conflict }: ConflictChoicesProps): ReactElemen
       <AppText isSecondary>{getText('recovery.conflict.description')}</AppText>
       <View style={styles.choices}>
         <View style={styles.pair}>
-          <SideSummary side="remoteSide" changes={conflict.remoteChanges} />
-          <SideSummary side="localSide" changes={conflict.localChanges} />
-        </View>
-        <View style={styles.pair}>
-          {renderChoice('reload')}
-          {renderChoice('keepMine')}
+          <View style={sideStyle}>
+            <SideSummary side="remoteSide" changes={conflict.remoteChanges} />
+            {renderChoice('reload')}
+          </View>
+          <View style={sideStyle}>
+            <SideSummary side="localSide" changes={conflict.localChanges} />
+            {renderChoice('keepMine')}
+          </View>
         </View>
         {conflict.canMerge && renderChoice('merge')}
         <FieldError message={errorText} />
@@ -120,7 +125,7 @@ function SideSummary({ side, changes }: SideSummaryProps): ReactElement {
   const date = toCalendarDate(instant);
   const time = date === today ? formatTime(toTimeOfDay(instant)) : formatRelativeDate(date, today);
   return (
-    <View accessible style={[styles.cell, styles.side, { backgroundColor: hues.amber.tint }]}>
+    <View accessible style={[styles.summary, { backgroundColor: hues.amber.tint }]}>
       <AppText variant="caption" isSecondary>
         {getText(`recovery.conflict.${side}`, { time })}
       </AppText>
@@ -133,8 +138,14 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   choices: { gap: CARD_GAP },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  cell: { flex: 1 },
-  // Equal halves, which wrap to full width when large text does not fit.
-  pairedButton: { flexGrow: 1, minWidth: '48%' },
-  side: { gap: 2, paddingHorizontal: 14, paddingVertical: 11, borderRadius: RADIUS.card },
+  name: { flex: 1 },
+  side: { flexGrow: 1, flexShrink: 1, gap: CARD_GAP },
+  summary: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingHorizontal: 12,
+    paddingVertical: 11,
+    borderRadius: RADIUS.card,
+  },
 });

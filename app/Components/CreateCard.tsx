@@ -3,7 +3,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { ThemeId } from '@Domain/themeId';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { CornerCircles } from './CornerCircles';
 import { IconTile } from './IconTile';
@@ -38,7 +38,9 @@ export function CreateCard({
       onPress={() => onPress()}
       style={[styles.card, { minWidth, backgroundColor: colors.surface }]}
     >
-      <CornerCircles color={hues[hueId].foreground} />
+      <View style={styles.circles}>
+        <CornerCircles color={hues[hueId].foreground} />
+      </View>
       <IconTile icon={icon} hueId={hueId} />
       <AppText variant="section" style={styles.title}>
         {title}
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
+  // Wider than a narrow card, so that the circles stay clear of the tile.
+  circles: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, minWidth: 172 },
   title: { marginTop: 16, marginBottom: 2 },
 });

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginVertical: 8 },
 });

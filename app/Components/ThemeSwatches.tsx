@@ -42,10 +42,12 @@ export function ThemeSwatches({
             aria-checked={isSelected}
             accessibilityHint={isLocked ? getText('common.proHint') : undefined}
             onPress={() => onSelect(themeId)}
-            style={[styles.swatch, { backgroundColor: mode === 'dark' ? foreground : fill }]}
+            style={styles.hitArea}
           >
-            {isSelected && <Check size={22} strokeWidth={2.5} color={colors.background} />}
-            {!isSelected && isLocked && <Lock size={16} color={colors.background} />}
+            <View style={[styles.swatch, { backgroundColor: mode === 'dark' ? foreground : fill }]}>
+              {isSelected && <Check size={22} strokeWidth={2.5} color={colors.background} />}
+              {!isSelected && isLocked && <Lock size={16} color={colors.background} />}
+            </View>
           </Touchable>
         );
       })}
@@ -56,13 +58,14 @@ export function ThemeSwatches({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    paddingVertical: 12,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.card,
   },
+  hitArea: { flex: 1, alignItems: 'center', paddingHorizontal: 4, paddingVertical: 12 },
   swatch: {
-    width: MIN_HIT_SIZE,
-    height: MIN_HIT_SIZE,
+    width: '100%',
+    maxWidth: MIN_HIT_SIZE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

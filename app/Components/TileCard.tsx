@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const INDENT_WIDTH = 20;
-const MAX_INDENT_DEPTH = 3;
+const INDENT_WIDTHS = [0, 20, 32, 40];
+const MAX_INDENT_WIDTH = 48;
 
-/** Deeper levels indent no further, so that a name stays readable on a narrow screen. */
+/** Deeper levels indent less, so that a name stays readable on a narrow screen. */
 export function getIndentWidth(depth: number): number {
-  return Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+  return INDENT_WIDTHS[depth] ?? MAX_INDENT_WIDTH;
 }
 
 interface TileCardProps extends Omit<TouchableProps, 'children' | 'style'> {

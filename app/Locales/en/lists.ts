@@ -8,7 +8,7 @@ export const lists = {
   pickLocationFailed: "Can't use that folder",
   unavailableTitle: 'Location unavailable',
   unavailableWithCopies: '%{cause} Edits wait on this phone.',
-  unavailableWithoutCopies: '%{cause} Check your cloud drive, or pick another folder.',
+  unavailableWithoutCopies: '%{cause} Try again, or pick another folder.',
   newList: 'New list',
   newDirectory: 'New folder',
   listName: 'List name',
@@ -55,7 +55,7 @@ export const lists = {
     failed: "Can't duplicate the list",
   },
   move: {
-    title: 'Move “%{name}” to',
+    title: 'Move “%{name}”',
     topLevel: 'Top level',
     currentDirectory: "It's here now",
     done: 'Moved to “%{name}”',

@@ -27,7 +27,7 @@ export const reminders = {
     batteryOptimization: {
       title: 'Lift battery restrictions',
       description:
-        'To save power, some phones stop apps in the background, and their reminders too.\n\nIn Settings, show all apps, choose Sheaf, and pick “Unrestricted” or “Don’t optimize”.',
+        "To save power, some phones stop apps in the background, and their reminders too.\n\nIn Settings, show all apps, choose Sheaf, and pick “Unrestricted” or “Don't optimize”.",
     },
   },
 };

@@ -7,8 +7,8 @@ export const search = {
   lockedList: 'Locked list',
   list: 'List',
   source: { subtask: 'Subtask: ', notes: 'Notes: ' },
-  readFailed: 'Can’t read “%{name}”',
-  start: { title: 'Find anything', description: 'Search list names, tasks, subtasks and notes.' },
+  readFailed: "Can't read “%{name}”",
+  start: { title: 'Find anything', description: 'Search lists, tasks, subtasks and notes.' },
   noResults: {
     title: 'No results',
     description: 'Try fewer or shorter words. Locked lists are searched by name only.',

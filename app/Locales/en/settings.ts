@@ -11,7 +11,7 @@ export const settings = {
     version: 'Version %{version}',
     account: {
       title: 'No account',
-      description: 'Sheaf never asks for your name, e-mail address or phone number.',
+      description: 'Sheaf never asks for your name, email address or phone number.',
     },
     collection: {
       title: 'Nothing is collected',

@@ -13,8 +13,10 @@ const CORNER_RADIUS = 20;
 export function TabBarShape(): ReactElement {
   const { colors } = useTheme();
   const fillStyle = { backgroundColor: colors.tabBar };
+  // Fades the cards that scroll under the bar, which have almost its color in dark mode.
+  const boxShadow = `0 0 16px 8px ${colors.background}`;
   return (
-    <View style={styles.shape}>
+    <View style={[styles.shape, { boxShadow }]}>
       <View style={[styles.left, fillStyle]} />
       <View>
         <Svg width={NOTCH_WIDTH} height={NOTCH_HEIGHT}>
@@ -30,7 +32,16 @@ export function TabBarShape(): ReactElement {
 
 // The parts overlap by 1 point, so that pixel rounding leaves no seam.
 const styles = StyleSheet.create({
-  shape: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, flexDirection: 'row' },
+  shape: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+  },
   left: { flex: 1, marginRight: -1, borderTopLeftRadius: CORNER_RADIUS },
   right: { flex: 1, marginLeft: -1, borderTopRightRadius: CORNER_RADIUS },
   underNotch: { flex: 1, marginTop: -1 },

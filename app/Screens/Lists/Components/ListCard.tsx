@@ -6,6 +6,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { ListKey } from '@Domain/list';
 import type { ListEntry } from '@Domain/listEntry';
 import { resolveThemeId } from '@Domain/themeId';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useListEntry } from '@Hooks/useListEntry';
 import { useOpenList } from '@Hooks/useOpenList';
 import { type SaveStatus, useSaveStatus } from '@Hooks/useSaveStatus';
@@ -60,6 +61,7 @@ export const ListCard = memo(function ListCard({
 }: ListCardProps): ReactNode {
   const { openList } = useOpenList();
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const entry = useListEntry(listKey);
   const saveStatus = useSaveStatus(listKey);
   if (!entry) return null;
@@ -78,7 +80,7 @@ export const ListCard = memo(function ListCard({
   return (
     <TileCard
       {...cardProps}
-      indicator={<CompletionRing entry={entry} />}
+      indicator={!isLargeText && <CompletionRing entry={entry} />}
       trailing={<OptionsButton name={name} onPress={openMenu} />}
       footer={
         originalKey !== null && (
