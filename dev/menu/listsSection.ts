@@ -6,7 +6,9 @@ import type { Seed } from '../seedFakes';
 import type { MenuSection } from './menuSection';
 
 const LONG_NAME = 'Everything to sort out before the family reunion in Guimarães next summer';
-const DEEP_PATH = `${LONG_NAME}/Travel/Trains/Tickets`;
+const LONG_TITLE =
+  'Book seats on the night train from Lisbon for everyone who has confirmed, and ask about the group discount';
+const DEEP_PATH = `${LONG_NAME}/Travel/Trains/Tickets/${LONG_NAME}.sheaf`;
 
 function createProblemSeed(today: CalendarDate): Seed {
   const kitchen = createKitchenList(today);
@@ -25,6 +27,14 @@ function createProblemSeed(today: CalendarDate): Seed {
   };
 }
 
+function createLongNamesSeed(today: CalendarDate): Seed {
+  const list = createSampleList(LONG_NAME, [
+    { title: LONG_TITLE, dueAt: today },
+    { title: 'Call the station', dueAt: today, notesHtml: `<p>${LONG_TITLE}</p>` },
+  ]);
+  return { pro: true, settings: { widgetListPath: DEEP_PATH }, files: { [DEEP_PATH]: list } };
+}
+
 function createManyListsSeed(): Seed {
   const fileEntries = Array.from({ length: 1000 }, (_, index) => {
     const name = `Project ${index + 1}`;
@@ -38,9 +48,7 @@ export const listsSection: MenuSection = {
   title: 'Lists',
   scenarios: {
     'Unreadable, not downloaded and duplicate lists': createProblemSeed,
-    'Long names in deep folders': () => ({
-      files: { [`${DEEP_PATH}/${LONG_NAME}.sheaf`]: createSampleList(LONG_NAME, ['Book seats']) },
-    }),
+    'Long names in deep folders': createLongNamesSeed,
     '1,000 lists': createManyListsSeed,
     'Lists that never finish loading': (today) => ({
       ...createSampleSeed(today),

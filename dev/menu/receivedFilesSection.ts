@@ -37,6 +37,14 @@ export const receivedFilesSection: MenuSection = {
       content: '',
       byteCount: 1e8,
     }),
+    'Receive a file that never finishes downloading': ({ fileExchange }) => {
+      const { openFileUrl } = fileExchange;
+      fileExchange.openFileUrl = async (url, maxBytes) => {
+        fileExchange.openFileUrl = openFileUrl;
+        return { ...(await openFileUrl(url, maxBytes)), readText: () => new Promise(() => {}) };
+      };
+      fileExchange.receiveFile(createCampingFile({ locked: false }));
+    },
     'Receive a changed copy of Kitchen (sample data)': ({ fileExchange, storage }) => {
       const list = parseListFile(storage.cloudFiles.getFileText(KITCHEN_PATH));
       const { tasks } = createSampleList(list.name, ['Ask Sam about the oven']);

@@ -1,6 +1,7 @@
 import { captureState } from '../support/captureState';
 
 const PROBLEM_SCENARIO = 'Unreadable, not downloaded and duplicate lists';
+const LONG_NAMES_SCENARIO = 'Long names in deep folders';
 
 function captureAfterPresses(name: string, scenarioLabel: string, buttonNames: string[]) {
   captureState(name, scenarioLabel, async ({ app }) => {
@@ -17,7 +18,11 @@ captureState('lists-duplicate-copy', PROBLEM_SCENARIO, ({ page }) =>
     .getByRole('button', { name: 'Keep both' })
     .evaluate((button) => button.scrollIntoView({ block: 'center' })),
 );
-captureState('lists-long-names', 'Long names in deep folders');
+captureState('lists-long-names', LONG_NAMES_SCENARIO, ({ page }) =>
+  page
+    .getByRole('button', { name: 'Tickets', exact: true })
+    .evaluate((button) => button.scrollIntoView()),
+);
 captureState('lists-unavailable-without-copies', 'Location unreachable at first launch');
 captureState('lists-unavailable', 'Sample data', async ({ app, page }) => {
   await app.pressButton('Kitchen');
@@ -37,3 +42,11 @@ captureAfterPresses('lists-directory-menu', 'Sample data', ['Options for Home'])
 captureAfterPresses('lists-rename', 'Sample data', ['Options for Kitchen', 'Rename']);
 captureAfterPresses('lists-move', 'Sample data', ['Options for Kitchen', 'Move']);
 captureAfterPresses('lists-delete', 'Sample data', ['Options for Kitchen', 'Delete list']);
+captureAfterPresses('lists-create-long-names', LONG_NAMES_SCENARIO, ['Create']);
+captureState('lists-move-long-names', LONG_NAMES_SCENARIO, async ({ app, page }) => {
+  await page
+    .getByRole('button', { name: /^Options for Everything/ })
+    .nth(1)
+    .tap();
+  await app.pressButton('Move');
+});

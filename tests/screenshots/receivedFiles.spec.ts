@@ -14,6 +14,11 @@ for (const [name, action] of Object.entries(ACTIONS_BY_STATE)) {
   captureState(name, 'Sample data', ({ app }) => app.runAction(action));
 }
 
+captureState('received-progress', 'Sample data', async ({ app, page }) => {
+  await app.runAction('Receive a file that never finishes downloading');
+  await page.getByText('Opening the file…').waitFor();
+});
+
 captureState('import-progress', 'Fresh install', async ({ app, page }) => {
   await app.runAction('Each write takes 2 seconds');
   await app.runAction('Import a TickTick backup');

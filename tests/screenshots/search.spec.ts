@@ -10,3 +10,8 @@ for (const [stateName, query] of Object.entries({
     await page.getByRole('searchbox').fill(query);
   });
 }
+
+captureState('search-long-names', 'Long names in deep folders', async ({ app, page }) => {
+  await app.pressButton('Search');
+  await page.getByRole('searchbox').fill('every');
+});

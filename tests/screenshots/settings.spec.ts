@@ -4,6 +4,10 @@ captureState('settings-free', 'Fresh install', ({ app }) => app.openTab('Setting
 
 captureState('settings-pro', 'Sample data', ({ app }) => app.openTab('Settings'));
 
+captureState('settings-long-names', 'Long names in deep folders', ({ app }) =>
+  app.openTab('Settings'),
+);
+
 captureState('settings-privacy', 'Fresh install', async ({ app }) => {
   await app.openTab('Settings');
   await app.pressButton('Privacy and about');

@@ -8,3 +8,7 @@ captureState('today-empty', 'Sample data', async ({ app, page }) => {
   await app.pressButton(/^Today, /);
   await page.getByRole('radio', { name: /13 January/ }).tap();
 });
+
+captureState('today-long-names', 'Long names in deep folders', ({ app }) =>
+  app.pressButton(/^Today, /),
+);
