@@ -5,7 +5,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useHardwareBack } from '@Hooks/useHardwareBack';
 import { getText } from '@Locales/getText';
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   FadeOut,
@@ -14,6 +14,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+/** The index of the open sheet is 0. */
+const CLOSED_INDEX = -1;
 const ANIMATION_CONFIG = { duration: DURATION_MS.long, easing: Easing.out(Easing.cubic) };
 const EXIT_ANIMATION = FadeOut.duration(DURATION_MS.short);
 
@@ -38,12 +40,14 @@ export function SheetSurface({
   const { top } = useSafeAreaInsets();
   const { isCovered } = useSheetRegistration();
   const sheetRef = useRef<BottomSheet>(null);
-  // -1 is closed and 0 is open.
-  const animatedIndex = useSharedValue(-1);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   function dismissSheet(): void {
+    Keyboard.dismiss();
     if (onBlockedDismiss) onBlockedDismiss();
+    // The library omits onClose when the content resizes during a swipe down, and then ignores forceClose.
+    else if (animatedIndex.get() === CLOSED_INDEX) onClose();
     else sheetRef.current?.forceClose();
   }
 
