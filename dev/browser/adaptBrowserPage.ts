@@ -5,6 +5,8 @@ const PAGE_CSS = `
   textarea { field-sizing: content; }
   /* A browser scrolls a sheet's container to reveal a focused field, unless it is clipped. */
   [aria-label='Close sheet'] + div { overflow: clip !important; }
+  /* A covered screen keeps its layout, as on a phone. With no row heights, FlashList renders every row. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
   * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
   @media (min-width: 560px) {
     body { display: flex; align-items: center; justify-content: center; background: #8b8e93; }
