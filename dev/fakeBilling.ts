@@ -5,6 +5,7 @@ interface BillingBehavior {
   purchaseOutcome: PurchaseOutcome;
   delayMs: number;
   isReachable: boolean;
+  isSignInCancelled: boolean;
 }
 
 export interface FakeBilling extends Billing {
@@ -20,6 +21,7 @@ const DEFAULT_BEHAVIOR: BillingBehavior = {
   purchaseOutcome: 'purchased',
   delayMs: 0,
   isReachable: true,
+  isSignInCancelled: false,
 };
 
 export function createFakeBilling(options: { isOwned: boolean }): FakeBilling {
@@ -49,7 +51,8 @@ export function createFakeBilling(options: { isOwned: boolean }): FakeBilling {
       if (behavior.purchaseOutcome === 'purchased') isOwned = true;
       return behavior.purchaseOutcome;
     },
-    restore: async () => ({ pro: await isPro() }),
+    restore: async () =>
+      behavior.isSignInCancelled ? { pro: false, isCancelled: true } : { pro: await isPro() },
     subscribeToUpdates: addListener,
     emitUpdate: emitEvent,
     setBehavior: (changes) => {

@@ -122,6 +122,15 @@ it('keeps Pro when a restore cannot reach the store', async () => {
   expect(settings.getState().pro).toBe(true);
 });
 
+it('keeps Pro when the sign-in of a restore is canceled', async () => {
+  const { pro, billing, settings } = createTestStore({ isSavedAsPro: true });
+  billing.setBehavior({ isSignInCancelled: true });
+
+  await pro.restorePurchase();
+
+  expect(settings.getState().pro).toBe(true);
+});
+
 it('discards the deferred action when the Paywall closes without a purchase', async () => {
   const { pro } = createTestStore();
   const action = jest.fn();

@@ -6,7 +6,7 @@ import type { Startable } from './store';
 const BILLING_TIMEOUT_MS = 20_000;
 
 export type BillingFailure = 'timeout' | 'unreachable';
-export type RestoreOutcome = 'restored' | 'notOwned';
+export type RestoreOutcome = 'restored' | 'notOwned' | 'cancelled';
 
 /** Keeps `settings.pro` equal to the store's entitlement. No method rejects. */
 export interface ProStore extends Startable {
@@ -59,7 +59,8 @@ export function createProStore({ billing, lifecycle, settings }: Dependencies): 
   }
 
   async function requestRestore(): Promise<RestoreOutcome> {
-    const { pro } = await billing.restore();
+    const { pro, isCancelled } = await billing.restore();
+    if (isCancelled) return 'cancelled';
     saveEntitlement(pro);
     return pro ? 'restored' : 'notOwned';
   }

@@ -25,6 +25,7 @@ export const billingSection: MenuSection = {
     'Store answers after 5 seconds': ({ billing }) => billing.setBehavior({ delayMs: 5000 }),
     'Store answers after the timeout': ({ billing }) => billing.setBehavior({ delayMs: 40_000 }),
     'Store is unreachable': ({ billing }) => billing.setBehavior({ isReachable: false }),
+    'Restore is canceled': ({ billing }) => billing.setBehavior({ isSignInCancelled: true }),
     'Purchase fails': ({ billing }) => billing.setBehavior({ purchaseOutcome: 'failed' }),
     'Purchase is canceled': ({ billing }) => billing.setBehavior({ purchaseOutcome: 'cancelled' }),
     'Purchase is pending': ({ billing }) => billing.setBehavior({ purchaseOutcome: 'pending' }),

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, triggerEvent } from '../support/renderApp';
+import { renderLockedList } from '../support/renderLockedList';
 import { renderTaskDetail } from '../support/renderTaskDetail';
 
 /** Opens the Paywall by choosing Pomodoro as a free user. */
@@ -49,6 +50,32 @@ it.each(['Continue', 'Close'])(
     expect(screen.getByRole('radio', { name: 'Pomodoro' })).toBeChecked();
   },
 );
+
+describe('when the payment sheet sends a locked list to the background', () => {
+  async function renderPurchaseInLockedList() {
+    const app = await renderLockedList('authenticated', { pro: false });
+    await app.pressButton('Gifts');
+    await app.user.press(screen.getByRole('radio', { name: 'Quadrant view' }));
+    await app.pressButton('Unlock for $4.99');
+    await app.setAppPhase('background');
+    await app.setAppPhase('active');
+    return app;
+  }
+
+  it('does not prompt over the Paywall', async () => {
+    const { fakes } = await renderPurchaseInLockedList();
+
+    expect(fakes.authenticator.getPromptCount()).toBe(1);
+  });
+
+  it("continues the user's action after authentication", async () => {
+    const { pressButton } = await renderPurchaseInLockedList();
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('radio', { name: 'Quadrant view' })).toBeChecked();
+  });
+});
 
 it('drops the action when closed without a purchase', async () => {
   const { pressButton } = await renderPaywall();
@@ -110,4 +137,12 @@ it.each([
   await pressButton('Restore purchase');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows no error after the sign-in of a restore is canceled', async () => {
+  const { pressButton } = await renderPaywall({ isSignInCancelled: true });
+
+  await pressButton('Restore purchase');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });

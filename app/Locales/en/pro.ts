@@ -25,7 +25,7 @@ export const pro = {
   notices: {
     pending: {
       title: 'Purchase pending',
-      description: 'Pro unlocks once the payment is approved.',
+      description: 'Pro unlocks once it is approved.',
     },
     timeout: {
       title: 'The store is taking too long',
@@ -33,7 +33,7 @@ export const pro = {
     },
     unreachable: {
       title: "Can't reach the store",
-      description: "Check that you're online and signed in.",
+      description: 'Check your connection and sign-in.',
     },
     failed: {
       title: "The purchase didn't go through",
@@ -41,7 +41,7 @@ export const pro = {
     },
     notOwned: {
       title: 'Nothing to restore',
-      description: 'This store account has not bought Sheaf Pro.',
+      description: 'No purchase on this store account.',
     },
   },
 };

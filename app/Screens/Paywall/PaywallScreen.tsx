@@ -38,6 +38,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
           style={styles.closeButton}
         />
         <ScreenScrollView contentContainerStyle={styles.content}>
+          <View style={styles.spacer} />
           <PaywallHero isPro={isPro} />
           <FeatureGrid requestedFeature={route.params?.feature} />
         </ScreenScrollView>
@@ -52,7 +53,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         ) : (
           <CheckoutPanel />
         )}
-        <AppText variant="caption" isSecondary isCentered maxFontSizeMultiplier={1.15}>
+        <AppText variant="micro" weight="regular" isSecondary isCentered>
           {getText('pro.footnote')}
         </AppText>
       </View>
@@ -66,6 +67,8 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   closeButton: { position: 'absolute', top: 6, left: 13, zIndex: 1 },
   content: { paddingBottom: CARD_GAP },
+  // Bounded, so that the content does not move when a notice makes the footer taller.
+  spacer: { flexGrow: 1, maxHeight: 36 },
   footer: { gap: 4, paddingTop: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
   continueButton: { marginBottom: CARD_GAP },
 });

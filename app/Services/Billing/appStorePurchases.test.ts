@@ -57,3 +57,10 @@ it('restores an entitlement that only a sync delivers', async () => {
 
   await expect(purchases.restore()).resolves.toEqual({ pro: true });
 });
+
+it('reports a sign-in that the user closed during a restore', async () => {
+  const { appStore, purchases } = createTestPurchases();
+  appStore.syncTransactions.mockResolvedValue('userCancelled');
+
+  await expect(purchases.restore()).resolves.toMatchObject({ isCancelled: true });
+});

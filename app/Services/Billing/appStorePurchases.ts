@@ -27,7 +27,8 @@ export function createAppStorePurchases(appStore: AppStoreModule): PurchaseMetho
     purchase: async () => OUTCOME_BY_RESULT[await appStore.purchase(PRO_PRODUCT_ID)],
     restore: async () => {
       // AppStore.sync() asks the user to sign in, so nothing else calls it.
-      await appStore.syncTransactions();
+      const syncResult = await appStore.syncTransactions();
+      if (syncResult === 'userCancelled') return { pro: false, isCancelled: true };
       return { pro: await isPro() };
     },
   };

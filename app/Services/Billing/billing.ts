@@ -9,12 +9,18 @@ export interface Product {
 /** `pending` is a purchase that awaits approval or payment, such as Ask to Buy. */
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 
+interface RestoreResult {
+  pro: boolean;
+  /** The user closed the store's sign-in, so `pro` says nothing about the entitlement. */
+  isCancelled?: boolean;
+}
+
 /** The one-time Pro purchase. Every method rejects when the store cannot answer. */
 export interface Billing {
   getProduct: () => Promise<Product>;
   purchase: () => Promise<PurchaseOutcome>;
   /** May ask the user to sign in to the store, so call it only from a button. */
-  restore: () => Promise<{ pro: boolean }>;
+  restore: () => Promise<RestoreResult>;
   /** Resolves to false only when the store confirms that the product is not owned. */
   isPro: () => Promise<boolean>;
   /** Calls `listener` when a purchase changes outside `purchase()`, as when one is approved. */

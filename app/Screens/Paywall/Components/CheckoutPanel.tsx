@@ -61,7 +61,11 @@ function PurchaseButton({
       />
     );
   }
-  if (notice === 'pending') return <Button disabled label={getText('pro.awaitingApproval')} />;
+  if (notice === 'pending') {
+    return (
+      <Button variant="secondary" disabled aria-busy label={getText('pro.awaitingApproval')} />
+    );
+  }
   if (notice === 'timeout' || notice === 'unreachable') {
     return <Button label={getText('pro.tryAgain')} onPress={() => sendRequest(lastRequest)} />;
   }

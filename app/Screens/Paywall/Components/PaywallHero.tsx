@@ -39,13 +39,7 @@ export function PaywallHero({ isPro }: { isPro: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: 20,
-    paddingBottom: 8,
-  },
+  hero: { alignItems: 'center', paddingTop: 12, paddingBottom: 14 },
   icon: { borderRadius: 20 },
   check: {
     position: 'absolute',

@@ -46,7 +46,7 @@ export function useCheckout(): Checkout {
 
   async function restorePurchase(): Promise<void> {
     const outcome = await pro.restorePurchase();
-    finishRequest(outcome === 'restored' ? null : outcome);
+    finishRequest(outcome === 'restored' || outcome === 'cancelled' ? null : outcome);
   }
 
   function sendRequest(request: CheckoutRequest): void {

@@ -8,7 +8,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-function describeOutcome(outcome: RestoreOutcome | BillingFailure): string {
+function describeOutcome(outcome: Exclude<RestoreOutcome, 'cancelled'> | BillingFailure): string {
   if (outcome === 'restored') return getText('pro.unlockedTitle');
   return `${getText(`pro.notices.${outcome}.title`)}\n${getText(`pro.notices.${outcome}.description`)}`;
 }
@@ -21,6 +21,7 @@ export function RestorePurchaseRow(): ReactElement {
     setIsRestoring(true);
     const outcome = await pro.restorePurchase();
     setIsRestoring(false);
+    if (outcome === 'cancelled') return;
     const canRetry = outcome === 'timeout' || outcome === 'unreachable';
     const retryAction = { label: getText('pro.tryAgain'), onPress: () => void restorePurchase() };
     messages.showMessage(describeOutcome(outcome), canRetry ? retryAction : undefined);
