@@ -25,5 +25,5 @@ export function buildDueAt(date: CalendarDate, time: TimeOfDay | null): string {
 /** A sort key. A date with no time follows that day's times; a task with no date is last. */
 export function getDueTimestamp({ dueAt }: { dueAt: string | null }): number {
   if (dueAt === null) return Number.MAX_SAFE_INTEGER;
-  return hasDueTime(dueAt) ? Date.parse(dueAt) : toLocalInstant(dueAt, '23:59').getTime() + 1;
+  return hasDueTime(dueAt) ? Date.parse(dueAt) : toLocalInstant(dueAt, '24:00').getTime() - 1;
 }
