@@ -32,7 +32,7 @@ it('summarizes each side', async () => {
   await renderConflict();
 
   expect(screen.getByText('In the file · 09:38')).toBeOnTheScreen();
-  expect(screen.getByText('On this phone · 09:41')).toBeOnTheScreen();
+  expect(screen.getByText('This phone · 09:41')).toBeOnTheScreen();
   expect(screen.getAllByText('1 added')).toHaveLength(2);
 });
 

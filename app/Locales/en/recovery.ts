@@ -7,7 +7,7 @@ export const recovery = {
     lockedDescription: 'This list is locked. Unlock it to see what changed.',
     unlock: 'Unlock to review',
     remoteSide: 'In the file · %{time}',
-    localSide: 'On this phone · %{time}',
+    localSide: 'This phone · %{time}',
     reload: 'Reload',
     keepMine: 'Keep mine',
     merge: 'Merge both',
