@@ -55,7 +55,7 @@ export function TimeEntriesSheet({ listKey, task, onClose }: TimeEntriesSheetPro
       renderItem={(item) => <TimeEntryCard {...item} onRemove={() => removeEntry(item)} />}
       onClose={onClose}
     >
-      <AppText isSecondary>
+      <AppText isSecondary style={styles.subtitle}>
         {items.length === 0
           ? getText('timer.entries.empty')
           : getText('timer.entries.summary', totals)}
@@ -102,6 +102,7 @@ function TimeEntryCard({
 }
 
 const styles = StyleSheet.create({
+  subtitle: { marginTop: -8 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { MIN_HIT_SIZE, RADIUS, SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ActiveTimer } from '@Domain/timer';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useTimerTitle } from '@Hooks/useTimerTitle';
 import { getText } from '@Locales/getText';
 import type { LucideIcon } from 'lucide-react-native';
@@ -110,6 +111,7 @@ function BarLayout({
   children,
 }: BarLayoutProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = contentColor ?? colors.onPrimary;
   return (
     <View style={[styles.bar, { backgroundColor: fillColor }]}>
@@ -118,7 +120,7 @@ function BarLayout({
         onPress={() => onPress()}
         style={styles.summary}
       >
-        <Icon size={20} color={color} />
+        {!isLargeText && <Icon size={20} color={color} />}
         <AppText weight="medium" color={color} numberOfLines={1} style={styles.title}>
           {title}
         </AppText>

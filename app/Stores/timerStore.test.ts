@@ -69,6 +69,17 @@ describe('a Pomodoro', () => {
     expect(app.getSavedSeconds()).toEqual([1500]);
   });
 
+  it.each([
+    [60, true],
+    [1440, false],
+  ])('at a launch %i minutes after its end, is shown: %s', async (minuteCount, expectedIsShown) => {
+    const app = await runTimer('pomodoro', 25);
+
+    const { timer } = await app.relaunch(minutesToMilliseconds(minuteCount));
+
+    expect(timer.getState().finishedTimer !== null).toBe(expectedIsShown);
+  });
+
   it('started at 10:00 gives one entry after launches at 11:00 and 11:01', async () => {
     const firstLaunch = await runTimer('pomodoro', 0);
 

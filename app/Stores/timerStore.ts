@@ -1,3 +1,4 @@
+import { toCalendarDate } from '@Domain/calendarDate';
 import type { ListKey, TimerMode } from '@Domain/list';
 import { findTimedEntry } from '@Domain/timedItem';
 import {
@@ -22,7 +23,7 @@ export interface TimerState {
   activeTimer: ActiveTimer | null;
   /** Set from the stop of `activeTimer` until its entry is saved, so that a relaunch continues. */
   stopStatus: 'saving' | 'failed' | null;
-  /** A Pomodoro that ran to its end and is recorded, until the user dismisses it. */
+  /** A Pomodoro that ran to its end and is recorded, until it is dismissed or the day ends. */
   finishedTimer: ActiveTimer | null;
 }
 
@@ -129,6 +130,14 @@ export function createTimerStore(dependencies: Dependencies): TimerStore {
     );
   }
 
+  // `pausedAt` is the time of recording, so a Pomodoro that finished unattended is still shown once.
+  function expireFinishedTimer(): void {
+    const recordedAt = store.getState().finishedTimer?.pausedAt;
+    if (recordedAt && toCalendarDate(new Date(recordedAt)) < toCalendarDate(new Date())) {
+      store.setState({ finishedTimer: null });
+    }
+  }
+
   function updateScreenAwake(): void {
     const isRunning = store.getState().activeTimer?.state === 'running';
     if (isRunning === isScreenAwake) return;
@@ -142,9 +151,11 @@ export function createTimerStore(dependencies: Dependencies): TimerStore {
       store.subscribe(updateScreenAwake),
       // A timeout does not advance while the app is suspended.
       lifecycle.subscribeToPhase(schedulePomodoroFinish),
+      lifecycle.subscribeToPhase(expireFinishedTimer),
       tasks.addRemoveListener(handleItemRemoval),
       library.addDeleteListener(handleListDeletion),
     ];
+    expireFinishedTimer();
     schedulePomodoroFinish();
     updateScreenAwake();
     if (store.getState().stopStatus === 'saving') void stopTimer();

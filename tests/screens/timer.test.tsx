@@ -28,6 +28,15 @@ it.each([
   expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
 });
 
+it('names the date of a stopwatch that started on an earlier day', async () => {
+  const { setAppPhase } = await renderRunningTimer('Stopwatch');
+
+  await skipSeconds(86_400);
+  await setAppPhase('active');
+
+  expect(screen.getByText('Since Sat 9 Jan')).toBeOnTheScreen();
+});
+
 it('returns to the task on Stop and shows the added time', async () => {
   const { pressButton } = await renderRunningTimer('Stopwatch');
   await skipSeconds(300);

@@ -40,6 +40,12 @@ captureState(
 );
 captureState('timer-bar-running', 'Pomodoro running', pressButtons('Buy paint'));
 captureState('timer-bar-paused', 'Pomodoro paused', pressButtons('Back'));
+captureState('timer-bar-long-title', 'Stopwatch past an hour, long title');
+captureState(
+  'timer-bar-not-saved',
+  'Timer on a task deleted elsewhere',
+  pressButtons(TIMER_BAR_NAME, 'Stop the timer', 'Minimize'),
+);
 captureState('timer-bar-finished', 'Pomodoro finished while closed');
 captureState('timer-bar-locked-list', 'Timer in a locked list');
 captureState('timer-entries', 'Task with time entries', pressButtons('Buy paint', /^Time spent/));

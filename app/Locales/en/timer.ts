@@ -11,10 +11,11 @@ export const timer = {
   paused: 'Paused',
   endsAt: 'Ends at %{time}',
   startedAt: 'Started at %{time}',
+  startedOn: 'Since %{date}',
   finished: 'Finished',
   added: '%{duration} added',
   total: '%{duration} on this task so far',
-  noTotal: 'No time on this task yet',
+  noTotal: 'First session on this task',
   keepAwakeFailed: "Can't keep the screen awake",
   other: {
     running: 'Another timer is running',

@@ -4,7 +4,7 @@ import { RadialGlow } from '@Components/RadialGlow';
 import { RollingNumber } from '@Components/RollingNumber';
 import { DURATION_MS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
-import { toTimeOfDay } from '@Domain/calendarDate';
+import { type CalendarDate, toCalendarDate, toTimeOfDay } from '@Domain/calendarDate';
 import type { TimerMode } from '@Domain/list';
 import {
   type ActiveTimer,
@@ -13,7 +13,9 @@ import {
   POMODORO_SECONDS,
 } from '@Domain/timer';
 import { useElapsedSeconds } from '@Hooks/useElapsedSeconds';
-import { formatTime } from '@Locales/formatDate';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
+import { useToday } from '@Hooks/useToday';
+import { formatShortDate, formatTime } from '@Locales/formatDate';
 import { formatDuration, formatTimerDigits } from '@Locales/formatDuration';
 import { getText } from '@Locales/getText';
 import Color from 'color';
@@ -26,25 +28,30 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 const DIAL_SIZE = 300;
 /** The window space that the rest of the screen needs. The dial shrinks to leave it free. */
 const RESERVED_SIZE = { width: 80, height: 470 };
+/** The part of the reserved height that is text, and grows with the font scale. */
+const RESERVED_TEXT_HEIGHT = 150;
 const MIN_DIAL_SCALE = 0.7;
 const HOUR_DIGITS_SCALE = 0.72;
 const RING_ACCENT_RATIO = 0.35;
-/** Text inside the ring cannot wrap or scroll. */
-const MAX_FONT_SCALE = 1.15;
 const CHECK_ANIMATION = ZoomIn.duration(DURATION_MS.long);
 
 function useDialScale(): number {
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(DIAL_SIZE, width - RESERVED_SIZE.width, height - RESERVED_SIZE.height);
+  const { width, height, fontScale } = useWindowDimensions();
+  const reservedHeight = RESERVED_SIZE.height + (fontScale - 1) * RESERVED_TEXT_HEIGHT;
+  const size = Math.min(DIAL_SIZE, width - RESERVED_SIZE.width, height - reservedHeight);
   return Math.max(MIN_DIAL_SCALE, size / DIAL_SIZE);
 }
 
-function describeTimer(timer: ActiveTimer | null): string {
+function describeTimer(timer: ActiveTimer | null, today: CalendarDate): string {
   if (!timer) return getText('timer.ready');
   if (timer.state === 'paused') return getText('timer.paused');
   const endTime = getPomodoroEndTime(timer);
-  const time = formatTime(toTimeOfDay(endTime ?? new Date(timer.startedAt)));
-  return getText(endTime ? 'timer.endsAt' : 'timer.startedAt', { time });
+  if (endTime) return getText('timer.endsAt', { time: formatTime(toTimeOfDay(endTime)) });
+  const startTime = new Date(timer.startedAt);
+  const startDate = toCalendarDate(startTime);
+  return startDate === today
+    ? getText('timer.startedAt', { time: formatTime(toTimeOfDay(startTime)) })
+    : getText('timer.startedOn', { date: formatShortDate(startDate, today) });
 }
 
 interface TimerDialProps {
@@ -55,6 +62,7 @@ interface TimerDialProps {
 
 /** The ring empties over a Pomodoro, and fills once a minute for the stopwatch. */
 export function TimerDial({ mode, timer }: TimerDialProps): ReactElement {
+  const today = useToday();
   const seconds = getDisplaySeconds(mode, useElapsedSeconds(timer));
   const progress =
     mode === 'pomodoro'
@@ -62,11 +70,12 @@ export function TimerDial({ mode, timer }: TimerDialProps): ReactElement {
       : (seconds % secondsInMinute) / secondsInMinute;
 
   return (
-    <Dial progress={progress} isPaused={timer?.state === 'paused'}>
+    <Dial
+      progress={progress}
+      caption={describeTimer(timer, today)}
+      isPaused={timer?.state === 'paused'}
+    >
       <DialDigits seconds={seconds} />
-      <AppText isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {describeTimer(timer)}
-      </AppText>
     </Dial>
   );
 }
@@ -96,15 +105,15 @@ export function FinishedDial(): ReactElement {
   const { colors } = useTheme();
   const scale = useDialScale();
   return (
-    <Dial progress={1}>
-      <Animated.View entering={CHECK_ANIMATION}>
+    <Dial
+      progress={1}
+      caption={getText('timer.added', { duration: formatDuration(POMODORO_SECONDS) })}
+    >
+      <Animated.View entering={CHECK_ANIMATION} style={styles.check}>
         <Check size={72 * scale} strokeWidth={2.5} color={colors.accent} />
       </Animated.View>
-      <AppText role="alert" variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText role="alert" variant="display">
         {getText('timer.finished')}
-      </AppText>
-      <AppText isSecondary maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.finishedCaption}>
-        {getText('timer.added', { duration: formatDuration(POMODORO_SECONDS) })}
       </AppText>
     </Dial>
   );
@@ -112,13 +121,21 @@ export function FinishedDial(): ReactElement {
 
 interface DialProps {
   progress: number;
+  /** Shown inside the ring, or under it when large text would not fit. */
+  caption: string;
   isPaused?: boolean;
   children: ReactNode;
 }
 
-function Dial({ progress, isPaused, children }: DialProps): ReactElement {
+function Dial({ progress, caption, isPaused, children }: DialProps): ReactElement {
   const { colors } = useTheme();
   const scale = useDialScale();
+  const isLargeText = useIsLargeText();
+  const captionText = (
+    <AppText isSecondary isCentered>
+      {caption}
+    </AppText>
+  );
   // In dark mode, `primary` alone has too little contrast with the track in most themes.
   const ringColor = Color(colors.primary).mix(Color(colors.accent), RING_ACCENT_RATIO).hex();
   return (
@@ -131,13 +148,15 @@ function Dial({ progress, isPaused, children }: DialProps): ReactElement {
         color={isPaused ? colors.textSecondary : ringColor}
       >
         {children}
+        {!isLargeText && captionText}
       </ProgressRing>
+      {isLargeText && captionText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center', justifyContent: 'center' },
+  dial: { alignItems: 'center', justifyContent: 'center', gap: 4 },
   digits: { flexDirection: 'row', justifyContent: 'center' },
-  finishedCaption: { marginTop: 2, marginBottom: 24 },
+  check: { marginTop: -20 },
 });

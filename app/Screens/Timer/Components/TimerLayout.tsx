@@ -30,5 +30,5 @@ export function TimerLayout({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   // The glow behind the dial is wider than the screen.
-  content: { justifyContent: 'space-around', overflow: 'hidden' },
+  content: { gap: 12, justifyContent: 'space-around', overflow: 'hidden' },
 });
