@@ -21,8 +21,8 @@ import {
 } from './widgetStyle';
 
 const VERTICAL_PADDING = 10;
-const ROW_HEIGHT = 38;
-const ROW_GAP = 6;
+const ROW_HEIGHT = 42;
+const ROW_GAP = 4;
 const NEAREST_COLUMN_WIDTH = 122;
 const MIN_HEIGHT_WITH_CAPTION = 140;
 
@@ -100,9 +100,7 @@ function NearestCountdown({
 function Row({ row, color }: { row: CountdownRow; color: string }): ReactElement {
   return (
     <FlexWidget style={styles.row} {...buildLinkProps(row.url, [row.title, row.detail])}>
-      <FlexWidget style={FILL_ROW}>
-        <WidgetText variant="row" text={row.title} color={color} />
-      </FlexWidget>
+      <WidgetText variant="row" text={row.title} color={color} />
       <WidgetText variant="caption" text={row.detail} color={color} />
     </FlexWidget>
   );
@@ -121,9 +119,7 @@ const styles = {
   row: {
     width: 'match_parent',
     height: ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGap: 8,
+    justifyContent: 'center',
     paddingHorizontal: 12,
     borderRadius: RADIUS.tile,
     backgroundColor: '#0000002E',

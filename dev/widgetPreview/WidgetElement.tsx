@@ -31,6 +31,9 @@ function toViewStyle(style: FlexWidgetStyle = {}): ViewStyle {
   };
 }
 
+// `dataSet` makes `applyFontScale` skip the text in a browser.
+const UNSCALED_TEXT_PROPS = { allowFontScaling: false, dataSet: { scaled: true } };
+
 interface WidgetElementProps {
   element: ReactElement;
   onOpenUrl: (url: string) => void;
@@ -47,7 +50,7 @@ export function WidgetElement({ element, onOpenUrl }: WidgetElementProps): React
     return (
       <Text
         numberOfLines={maxLines}
-        allowFontScaling={false}
+        {...UNSCALED_TEXT_PROPS}
         style={[styles.text, { color, fontFamily, fontSize }]}
       >
         {text}

@@ -1,6 +1,6 @@
 export const widgets = {
   outdated: { title: 'Open Sheaf', caption: 'Tap to bring this up to date' },
-  noList: { title: 'Choose a list', caption: 'Its tasks for today show here' },
+  noList: { title: 'Choose a list', caption: 'Tap to show its tasks here' },
   lockedList: { title: 'List locked', caption: 'Tap to pick another list' },
   missingList: { title: 'List not found', caption: 'Tap to pick another list' },
   noCountdowns: { title: 'No dates yet', caption: 'Tap to add your first countdown' },
@@ -12,9 +12,9 @@ export const widgets = {
   nextCountdown: { zero: 'Also %{title}', other: 'Then %{title} in %{count}' },
   habitsToday: 'Habits today',
   progress: '%{doneCount} of %{totalCount} done',
-  publishFailed: 'Can’t update the widgets',
+  publishFailed: "Can't update the widgets",
   listSetting: 'Widget list',
   listSettingNone: 'None',
   listSettingLocked: 'Locked lists are hidden from the widget',
-  chooseFailed: 'Can’t show this list in the widget',
+  chooseFailed: "Can't show this list in the widget",
 };

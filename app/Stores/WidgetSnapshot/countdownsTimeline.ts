@@ -8,6 +8,7 @@ import {
 } from '@Domain/countdown';
 import type { ThemeId } from '@Domain/themeId';
 import type { CountdownsContent, WidgetTimeline } from '@Domain/widgetSnapshot';
+import { formatDaysLeft, formatDaysUnit } from '@Locales/describeCountdown';
 import { formatShortDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { buildContentTimeline, buildMessageTimeline } from './timeline';
@@ -17,17 +18,11 @@ const MAX_FOLLOWING_COUNT = 4;
 
 function describeDaysLeft(daysLeft: number): Pick<CountdownsContent, 'value' | 'unit'> {
   if (daysLeft === 0) return { value: getText('common.today'), unit: '' };
-  const count = Math.abs(daysLeft);
-  const unit = getText(daysLeft > 0 ? 'countdowns.daysLeftUnit' : 'countdowns.daysAgoUnit', {
-    count,
-  });
-  return { value: String(count), unit };
+  return { value: String(Math.abs(daysLeft)), unit: formatDaysUnit(daysLeft) };
 }
 
 function formatRowDetail(daysLeft: number): string {
-  if (daysLeft > 0) return getText('widgets.dayCount', { count: daysLeft });
-  const { value, unit } = describeDaysLeft(daysLeft);
-  return `${value} ${unit}`.trim();
+  return daysLeft > 0 ? getText('widgets.dayCount', { count: daysLeft }) : formatDaysLeft(daysLeft);
 }
 
 function formatNextLabel(countdown: Countdown | undefined, date: CalendarDate): string | null {

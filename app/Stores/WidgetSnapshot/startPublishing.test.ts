@@ -58,7 +58,7 @@ describe('timing', () => {
     await app.addTask(listKey, 'Sand');
     await waitForPublish();
 
-    expect(app.messages.getState().message.text).toContain('Can’t update the widgets');
+    expect(app.messages.getState().message.text).toContain("Can't update the widgets");
   });
 });
 
