@@ -1,6 +1,7 @@
 import { MIN_HIT_SIZE, RADIUS } from '@Constants/layout';
 import type { Theme } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -42,6 +43,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { fill, content } = getVariantColors(variant, useTheme());
+  const isLargeText = useIsLargeText();
   const isText = variant === 'text';
   return (
     <Touchable
@@ -51,7 +53,11 @@ export function Button({
       style={[styles.button, isText && styles.textButton, { backgroundColor: fill }, style]}
       {...touchableProps}
     >
-      {isBusy ? <Spinner color={content} /> : Icon && <Icon size={20} color={content} />}
+      {isBusy ? (
+        <Spinner color={content} />
+      ) : (
+        Icon && !isLargeText && <Icon size={20} color={content} />
+      )}
       <AppText
         variant={isText ? 'body' : 'cardTitle'}
         weight={isText ? 'medium' : 'semiBold'}

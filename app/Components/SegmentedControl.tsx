@@ -1,5 +1,6 @@
 import { MIN_HIT_SIZE, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { getText } from '@Locales/getText';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
@@ -7,6 +8,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { ProBadge } from './ProBadge';
 import { Touchable } from './Touchable';
+
+const MAX_LARGE_SEGMENTS_PER_LINE = 3;
 
 export interface Segment<Value> {
   value: Value;
@@ -35,6 +38,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isGrid = useIsLargeText() && segments.length > MAX_LARGE_SEGMENTS_PER_LINE;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       <View style={[styles.track, { backgroundColor: colors.surface }]} />
@@ -43,6 +47,7 @@ export function SegmentedControl<Value extends string>({
           key={segment.value}
           segment={segment}
           isSelected={segment.value === selectedValue}
+          isHalfWidth={isGrid}
           disabled={disabled}
           onPress={() => onSelect(segment.value)}
         />
@@ -54,6 +59,7 @@ export function SegmentedControl<Value extends string>({
 interface SegmentButtonProps {
   segment: Segment<string>;
   isSelected: boolean;
+  isHalfWidth: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -61,6 +67,7 @@ interface SegmentButtonProps {
 function SegmentButton({
   segment,
   isSelected,
+  isHalfWidth,
   disabled,
   onPress,
 }: SegmentButtonProps): ReactElement {
@@ -75,7 +82,7 @@ function SegmentButton({
       accessibilityHint={hasProBadge ? getText('common.proHint') : undefined}
       disabled={disabled}
       onPress={onPress}
-      style={styles.hitArea}
+      style={[styles.hitArea, isHalfWidth && styles.halfWidth]}
     >
       <View style={[styles.segment, isSelected && { backgroundColor: colors.surfaceRaised }]}>
         {Icon ? (
@@ -96,6 +103,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 3 },
   track: { position: 'absolute', top: 3, right: 0, bottom: 3, left: 0, borderRadius: RADIUS.sheet },
   hitArea: { flexGrow: 1, minHeight: MIN_HIT_SIZE, paddingVertical: 6 },
+  halfWidth: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -13,13 +13,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A Pressable with the button role by default, and with pressed and disabled styles. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  // A busy or checked control still shows a status, so it keeps its contrast while disabled.
+  const hasStatus = pressableProps['aria-busy'] || pressableProps['aria-checked'];
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !hasStatus && styles.disabled,
       ]}
       {...pressableProps}
     />
