@@ -1,7 +1,8 @@
 import type { Countdown } from '@Domain/countdown';
 import { useToday } from '@Hooks/useToday';
 import { useTrackerColor } from '@Hooks/useTrackerColor';
-import { formatInstant, formatLongDate } from '@Locales/formatDate';
+import { describeCompletionTime } from '@Locales/describeCountdown';
+import { formatLongDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import History from 'lucide-react-native/icons/history';
@@ -31,14 +32,12 @@ export function CountdownHistorySheet({
       title={getText('countdowns.history')}
       items={completions}
       getItemKey={({ occurrenceDate, completedAt }) => `${occurrenceDate} ${completedAt}`}
-      renderItem={({ occurrenceDate, completedAt }) => (
+      renderItem={(completion) => (
         <RowGroup>
           <Row
             icon={CircleCheck}
-            label={formatLongDate(occurrenceDate, today)}
-            description={getText('countdowns.completedAt', {
-              instant: formatInstant(new Date(completedAt), today),
-            })}
+            label={formatLongDate(completion.occurrenceDate, today)}
+            description={describeCompletionTime(completion)}
           />
         </RowGroup>
       )}

@@ -1,6 +1,6 @@
-import type { CalendarDate } from '@Domain/calendarDate';
-import { type Countdown, getDaysLeft } from '@Domain/countdown';
-import { formatLongDate } from './formatDate';
+import { type CalendarDate, toCalendarDate, toTimeOfDay } from '@Domain/calendarDate';
+import { type Completion, type Countdown, getDaysLeft } from '@Domain/countdown';
+import { formatLongDate, formatShortDate, formatTime } from './formatDate';
 import { getText } from './getText';
 
 /** "days left" or "days ago": the words after the absolute value of a non-zero `daysLeft`. */
@@ -27,4 +27,13 @@ export function describeCountdown(
   ];
   if (repeat !== 'none') parts.push(getText(`countdowns.repeats.${repeat}`));
   return parts.join(', ');
+}
+
+/** "Completed at 10:15" on the date of the occurrence, otherwise "Completed on Sat 9 Jan". */
+export function describeCompletionTime({ occurrenceDate, completedAt }: Completion): string {
+  const instant = new Date(completedAt);
+  const date = toCalendarDate(instant);
+  return date === occurrenceDate
+    ? getText('countdowns.completedAt', { time: formatTime(toTimeOfDay(instant)) })
+    : getText('countdowns.completedOn', { date: formatShortDate(date, occurrenceDate) });
 }

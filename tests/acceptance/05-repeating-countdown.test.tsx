@@ -11,5 +11,5 @@ it('moves a completed yearly countdown to next year and shows one record', async
   await pressButton('History');
 
   expect(savedCountdown.targetDate).toBe('2028-01-09');
-  expect(screen.getAllByText('Completed: Today 09:41')).toHaveLength(1);
+  expect(screen.getAllByText('Completed at 09:41')).toHaveLength(1);
 });

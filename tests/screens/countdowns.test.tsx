@@ -152,9 +152,9 @@ describe('the archive', () => {
     await pressButton(/^Lisbon/);
     await pressButton('History');
 
-    expect(screen.getAllByText(/^Completed:/).map((text) => text.props.children)).toEqual([
-      'Completed: Today 07:00',
-      'Completed: Yesterday 08:00',
+    expect(screen.getAllByText(/^Completed /).map((text) => text.props.children)).toEqual([
+      'Completed on Sat 9 Jan',
+      'Completed at 08:00',
     ]);
   });
 });

@@ -1,6 +1,5 @@
 import { AppText } from '@Components/AppText';
 import { CornerCircles } from '@Components/CornerCircles';
-import { RollingNumber } from '@Components/RollingNumber';
 import { Touchable } from '@Components/Touchable';
 import { CARD_GAP, RADIUS } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -43,8 +42,7 @@ export const CountdownCard = memo(function CountdownCard({
     >
       <CornerCircles color={foreground} />
       <View style={styles.topRow}>
-        {/* The key stops a recycled cell from rolling over from another countdown's number. */}
-        <DayCount key={id} daysLeft={getDaysLeft(targetDate, today)} color={foreground} />
+        <DayCount daysLeft={getDaysLeft(targetDate, today)} color={foreground} />
         <RepeatBadge repeat={repeat} textColor={foreground} fillColor={colors.background} />
       </View>
       <AppText variant="cardTitle" numberOfLines={2}>
@@ -69,7 +67,9 @@ function DayCount({ daysLeft, color }: { daysLeft: number; color: string }): Rea
   const variant = digits.length > MAX_LARGE_DIGIT_COUNT ? 'display' : 'number';
   return (
     <View style={styles.dayCount}>
-      <RollingNumber text={digits} variant={variant} color={color} />
+      <AppText variant={variant} color={color} isTabular>
+        {digits}
+      </AppText>
       <AppText variant="caption" isSecondary style={styles.unit}>
         {formatDaysUnit(daysLeft)}
       </AppText>

@@ -3,12 +3,11 @@ import { ScreenList } from '@Components/ScreenList';
 import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
 import type { Countdown } from '@Domain/countdown';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CountdownCard } from './CountdownCard';
 import { HeroCountdownCard } from './HeroCountdownCard';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.35;
 
 interface CountdownGridProps {
   countdowns: Countdown[];
@@ -19,13 +18,13 @@ interface CountdownGridProps {
 /** Shows the first of `countdowns` as a large card, and the others in a grid. */
 export function CountdownGrid({ countdowns, onSelect, onAdd }: CountdownGridProps): ReactElement {
   const paddingBottom = useBottomPadding();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [nearestCountdown, ...otherCountdowns] = countdowns;
 
   return (
     <ScreenList
       data={otherCountdowns}
-      numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+      numColumns={isLargeText ? 1 : 2}
       keyExtractor={(countdown) => countdown.id}
       renderItem={({ item }) => <CountdownCard countdown={item} onPress={onSelect} />}
       ListHeaderComponent={

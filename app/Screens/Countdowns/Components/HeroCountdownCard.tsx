@@ -7,6 +7,7 @@ import { CARD_GAP, RADIUS } from '@Constants/layout';
 import { applyOpacity } from '@Constants/theme';
 import { ThemeOverride, useTheme } from '@Contexts/ThemeContext';
 import { type Countdown, getDaysLeft } from '@Domain/countdown';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useToday } from '@Hooks/useToday';
 import { useTrackerColor } from '@Hooks/useTrackerColor';
 import { describeCountdown, formatDaysUnit } from '@Locales/describeCountdown';
@@ -29,6 +30,7 @@ export function HeroCountdownCard({ countdown, onPress }: HeroCountdownCardProps
   const { hueId, gradientEnd } = useTrackerColor(countdown);
   const today = useToday();
   const isHeld = useIsCountdownHeld(countdown.id);
+  const isLargeText = useIsLargeText();
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
 
   return (
@@ -41,7 +43,12 @@ export function HeroCountdownCard({ countdown, onPress }: HeroCountdownCardProps
         onPress={isHeld ? undefined : () => onPress(countdown.id)}
       >
         <View style={styles.titleRow}>
-          <AppText variant="section" color={onPrimary} numberOfLines={3} style={styles.shrinking}>
+          <AppText
+            variant="section"
+            color={onPrimary}
+            numberOfLines={3}
+            style={[styles.title, !isLargeText && styles.titleBesideBadge]}
+          >
             {countdown.title}
           </AppText>
           <RepeatBadge repeat={countdown.repeat} textColor={onPrimary} fillColor={gradientEnd} />
@@ -51,7 +58,7 @@ export function HeroCountdownCard({ countdown, onPress }: HeroCountdownCardProps
           {formatLongDate(countdown.targetDate, today)}
         </AppText>
       </Touchable>
-      <View style={styles.actions}>
+      <View style={[styles.actions, !isLargeText && styles.actionsInRow]}>
         <ThemeOverride themeId={hueId}>
           <CompleteButton
             countdownId={countdown.id}
@@ -65,7 +72,13 @@ export function HeroCountdownCard({ countdown, onPress }: HeroCountdownCardProps
           disabled={isHeld}
           style={[styles.historyButton, { backgroundColor: applyOpacity(onPrimary, 0.16) }]}
         >
-          <History size={22} color={onPrimary} />
+          {isLargeText ? (
+            <AppText weight="medium" color={onPrimary}>
+              {getText('countdowns.history')}
+            </AppText>
+          ) : (
+            <History size={22} color={onPrimary} />
+          )}
         </Touchable>
       </View>
       {isHistoryOpen && (
@@ -99,11 +112,11 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-start',
     gap: 8,
   },
-  shrinking: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  titleBesideBadge: { flexBasis: 0 },
   dayCount: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,10 +125,12 @@ const styles = StyleSheet.create({
     marginTop: 8,
   },
   unit: { paddingBottom: 10 },
-  actions: { flexDirection: 'row', gap: CARD_GAP, marginTop: 16 },
-  completeButton: { flex: 1, minHeight: 48, paddingHorizontal: 8 },
+  actions: { gap: CARD_GAP, marginTop: 16 },
+  actionsInRow: { flexDirection: 'row' },
+  completeButton: { flexGrow: 1, flexShrink: 1, minHeight: 48, paddingHorizontal: 8 },
   historyButton: {
-    width: 48,
+    minWidth: 48,
+    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.card,

@@ -49,6 +49,6 @@ export function CalendarDay({
 }
 
 const styles = StyleSheet.create({
-  hitArea: { height: 47, padding: 2.5 },
+  hitArea: { height: 47, padding: 3 },
   cell: { flex: 1 },
 });

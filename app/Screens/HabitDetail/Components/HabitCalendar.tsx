@@ -3,6 +3,7 @@ import { IconButton } from '@Components/IconButton';
 import { Row } from '@Components/Row';
 import { RowGroup } from '@Components/RowGroup';
 import { Stepper } from '@Components/Stepper';
+import { SCREEN_MARGIN } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStores } from '@Contexts/StoresContext';
 import type { CalendarDate } from '@Domain/calendarDate';
@@ -14,8 +15,8 @@ import { getText } from '@Locales/getText';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MonthGrid } from './MonthGrid';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_MONTH_GRID_WIDTH, MonthGrid } from './MonthGrid';
 
 /** Corrects any day up to today: by a tap when the target is 1, otherwise with a stepper. */
 export function HabitCalendar({ habit }: { habit: Habit }): ReactElement {
@@ -27,6 +28,7 @@ export function HabitCalendar({ habit }: { habit: Habit }): ReactElement {
   const selectedDate = pickedDate !== null && pickedDate < today ? pickedDate : today;
   const checkinCount = getCheckinCount(habit, selectedDate);
   const hasStepper = targetPerDay > 1;
+  const needsFullWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN < MIN_MONTH_GRID_WIDTH;
 
   function toggleCheckin(date: CalendarDate): void {
     haptics.playLightImpact();
@@ -34,7 +36,7 @@ export function HabitCalendar({ habit }: { habit: Habit }): ReactElement {
   }
 
   return (
-    <RowGroup>
+    <RowGroup style={needsFullWidth && styles.fullWidth}>
       <View style={styles.header}>
         <AppText role="heading" aria-live="polite" variant="cardTitle" style={styles.title}>
           {formatDate(selectedDate, 'monthAndYear')}
@@ -81,6 +83,7 @@ export function HabitCalendar({ habit }: { habit: Habit }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -SCREEN_MARGIN, borderRadius: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -88,6 +91,6 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 2,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   hint: { paddingHorizontal: 14, paddingBottom: 12 },
 });

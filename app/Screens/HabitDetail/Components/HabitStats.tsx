@@ -8,18 +8,16 @@ import {
   getCurrentStreak,
   type Habit,
 } from '@Domain/habit';
+import { useIsLargeText } from '@Hooks/useIsLargeText';
 import { useToday } from '@Hooks/useToday';
 import { useTrackerColor } from '@Hooks/useTrackerColor';
 import { getText } from '@Locales/getText';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
-/** Scaled with the text, so that the tiles wrap before their numbers are clipped. */
-const MIN_TILE_WIDTH = 88;
+import { StyleSheet, View } from 'react-native';
 
 export function HabitStats({ habit }: { habit: Habit }): ReactElement {
   const { foreground, tint } = useTrackerColor(habit);
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const percent = Math.round(getCompletionRate(habit, today) * 100);
   const stats = [
@@ -32,17 +30,17 @@ export function HabitStats({ habit }: { habit: Habit }): ReactElement {
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       {stats.map(({ label, value }) => (
         <View
           key={label}
           accessible
           role="img"
           aria-label={`${label}, ${value}`}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: tint }]}
+          style={[isLargeText ? styles.wideTile : styles.tile, { backgroundColor: tint }]}
         >
           <RollingNumber text={value} variant="display" color={foreground} />
-          <AppText variant="caption" isSecondary>
+          <AppText variant="caption" isSecondary style={styles.label}>
             {label}
           </AppText>
         </View>
@@ -52,6 +50,17 @@ export function HabitStats({ habit }: { habit: Habit }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  tile: { flexGrow: 1, padding: 12, paddingRight: 4, borderRadius: RADIUS.card },
+  row: { flexDirection: 'row', gap: CARD_GAP },
+  column: { gap: CARD_GAP },
+  tile: { flex: 1, padding: 12, paddingRight: 4, borderRadius: RADIUS.card },
+  wideTile: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+  },
+  label: { flexShrink: 1 },
 });

@@ -1,12 +1,17 @@
 import { AppText } from '@Components/AppText';
+import { MIN_HIT_SIZE } from '@Constants/layout';
 import type { CalendarDate } from '@Domain/calendarDate';
 import { getMonthEnd, listWeeks } from '@Domain/calendarMonth';
 import { type Habit, listHabitDays } from '@Domain/habit';
 import { useToday } from '@Hooks/useToday';
 import { formatDate, getFirstWeekdayIndex } from '@Locales/formatDate';
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CalendarDay } from './CalendarDay';
+
+const GRID_PADDING = 6;
+export const MIN_MONTH_GRID_WIDTH = daysInWeek * MIN_HIT_SIZE + 2 * GRID_PADDING;
 
 interface MonthGridProps {
   habit: Habit;
@@ -62,7 +67,7 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: 12, paddingBottom: 8 },
+  grid: { paddingHorizontal: GRID_PADDING, paddingBottom: 8 },
   row: { flexDirection: 'row' },
   weekdays: { paddingBottom: 4 },
   column: { flex: 1 },

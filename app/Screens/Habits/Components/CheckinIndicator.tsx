@@ -41,7 +41,13 @@ export function CheckinIndicator({
         {targetPerDay === 1 ? (
           <Plus size={20} color={colors.textSecondary} />
         ) : (
-          <AppText variant="micro" weight="semiBold" isTabular maxFontSizeMultiplier={1}>
+          <AppText
+            variant="micro"
+            weight="semiBold"
+            isTabular
+            maxFontSizeMultiplier={1}
+            style={styles.count}
+          >
             {checkinCount}/{targetPerDay}
           </AppText>
         )}
@@ -54,6 +60,8 @@ export function CheckinIndicator({
 }
 
 const styles = StyleSheet.create({
+  // Lets "18/20" clear the ring.
+  count: { letterSpacing: -0.6 },
   disc: {
     position: 'absolute',
     width: SIZE,

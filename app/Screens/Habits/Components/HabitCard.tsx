@@ -46,9 +46,17 @@ export const HabitCard = memo(function HabitCard({ habit }: { habit: Habit }): R
     >
       <View style={styles.topRow}>
         <View style={styles.texts}>
-          <AppText variant="cardTitle" numberOfLines={2}>
-            {name}
-          </AppText>
+          <View style={styles.nameRow}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
+              {name}
+            </AppText>
+            <IconButton
+              icon={ChevronRight}
+              label={getText('habits.openDetail', { name })}
+              variant="plain"
+              onPress={() => navigation.navigate('HabitDetail', { habitId: id })}
+            />
+          </View>
           <View style={styles.streak}>
             <Flame size={14} color={streakColor} />
             <AppText
@@ -62,13 +70,6 @@ export const HabitCard = memo(function HabitCard({ habit }: { habit: Habit }): R
             </AppText>
           </View>
         </View>
-        <IconButton
-          icon={ChevronRight}
-          label={getText('habits.openDetail', { name })}
-          variant="plain"
-          onPress={() => navigation.navigate('HabitDetail', { habitId: id })}
-          style={styles.chevron}
-        />
         <Touchable
           role="checkbox"
           aria-label={name}
@@ -76,6 +77,7 @@ export const HabitCard = memo(function HabitCard({ habit }: { habit: Habit }): R
           aria-valuetext={getText('habits.dayProgress', { checkinCount, targetPerDay })}
           accessibilityHint={getText(isMet ? 'habits.removeCheckin' : 'habits.addCheckin')}
           onPress={toggleCheckin}
+          style={styles.indicator}
         >
           <CheckinIndicator
             key={id}
@@ -92,9 +94,17 @@ export const HabitCard = memo(function HabitCard({ habit }: { habit: Habit }): R
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: CARD_GAP, padding: 14, paddingTop: 0, borderRadius: RADIUS.card },
-  topRow: { flexDirection: 'row', alignItems: 'center', paddingTop: 12 },
-  texts: { flexShrink: 1 },
-  streak: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
-  // Centers the icon on the first line of the name.
-  chevron: { alignSelf: 'flex-start', marginTop: -8, marginLeft: -8, marginRight: 'auto' },
+  topRow: { flexDirection: 'row', alignItems: 'center', paddingTop: 3 },
+  texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center' },
+  name: { flexShrink: 1, marginRight: -8, marginVertical: 11 },
+  // Overlaps the chevron's hit area.
+  streak: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginTop: -9,
+    pointerEvents: 'none',
+  },
+  indicator: { marginTop: 9 },
 });
