@@ -1,9 +1,10 @@
+import { RetainedTextContext } from '@Contexts/RetainedTextContext';
 import type { ListKey, Task } from '@Domain/list';
 import { findTask } from '@Domain/taskEdits';
 import { getText } from '@Locales/getText';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { BackButton } from './BackButton';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -25,13 +26,18 @@ interface TaskGateProps {
 
 /** A ListGate for one task. Shows a way back when the task is no longer in the list. */
 export function TaskGate({ listKey, taskId, children }: TaskGateProps): ReactElement {
+  const [retainedTexts] = useState(() => new Map<string, string | null>());
   return (
     <ListGate listKey={listKey}>
       {(list) => {
         const task = findTask(list, taskId);
         if (!task) return <MissingTask listKey={listKey} />;
         // A link can change the route's parameters; drafts must not carry over to another task.
-        return <Fragment key={`${listKey}/${taskId}`}>{children(task)}</Fragment>;
+        return (
+          <RetainedTextContext key={`${listKey}/${taskId}`} value={retainedTexts}>
+            {children(task)}
+          </RetainedTextContext>
+        );
       }}
     </ListGate>
   );

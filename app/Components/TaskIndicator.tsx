@@ -46,7 +46,10 @@ export function listTaskIndicators(task: Task): Indicator[] {
   return indicators;
 }
 
-export function TaskIndicator({ icon: Icon, text }: Indicator): ReactElement {
+export function TaskIndicator({
+  icon: Icon,
+  text,
+}: Pick<Indicator, 'icon' | 'text'>): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.indicator}>

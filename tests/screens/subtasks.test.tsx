@@ -91,6 +91,14 @@ describe('with more than one page of subtasks', () => {
 
     expect(screen.getByText('Dry')).toBeOnTheScreen();
   });
+
+  it('keeps the later pages collapsed when a subtask is added', async () => {
+    const { user } = await renderSubtasks(titles);
+
+    await user.type(getAddField(), 'Dry', { submitEditing: true });
+
+    expect(screen.getByText('Show 2 more')).toBeOnTheScreen();
+  });
 });
 
 describe('renaming', () => {

@@ -1,5 +1,6 @@
 import {
   dragFirstRow,
+  getQuickAdd,
   getRowTitles,
   renderListDetail,
   runAccessibilityAction,
@@ -35,6 +36,16 @@ it('returns to the manual order for reordering', async () => {
   await pressMenuRow('Reorder tasks');
 
   expect(getRowTitles()).toEqual(['Sand', 'Fill', 'Prime', 'Paint', 'Clean']);
+});
+
+it('ends reordering when another sort is selected', async () => {
+  const { pressMenuRow, selectOption } = await renderListDetail({ tasks });
+  await pressMenuRow('Reorder tasks');
+
+  await pressMenuRow(/^Sort by/);
+  await selectOption('Title');
+
+  expect(getQuickAdd()).toBeOnTheScreen();
 });
 
 it('moves a dragged row', async () => {

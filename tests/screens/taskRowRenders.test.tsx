@@ -1,4 +1,5 @@
 import { TaskCard } from '@Components/TaskCard';
+import { screen } from '@testing-library/react-native';
 import { renderListDetail } from '../support/listDetailDriver';
 import { createTasks } from '../support/listFixtures';
 import { advanceTime } from '../support/renderApp';
@@ -44,6 +45,29 @@ it('renders only the new row when a task is added', async () => {
   await advanceTime(1000);
 
   expect(getRenderedTitles()).toEqual(['Tape']);
+});
+
+describe('an edit in Task detail', () => {
+  async function typeInTitle() {
+    const app = await renderThreeTasks();
+    await app.pressButton('Prime');
+    await app.user.type(screen.getByLabelText('Title'), 'r', { skipBlur: true });
+    return app;
+  }
+
+  it('renders no row of the covered list', async () => {
+    await typeInTitle();
+
+    expect(getRenderedTitles()).toEqual([]);
+  });
+
+  it('renders the edited row on return', async () => {
+    const { pressButton } = await typeInTitle();
+
+    await pressButton('Back');
+
+    expect(getRenderedTitles()).toEqual(['Primer']);
+  });
 });
 
 it('renders fewer than 50 rows of 10,000', async () => {

@@ -26,7 +26,7 @@ export const notes = {
     unsupported: 'Sheaf opens only web, email and phone links',
   },
   tooLong: {
-    title: 'Notes are over 200 KB',
+    title: 'Notes are over 200\u00A0KB',
     description: "Your latest changes aren't saved. Shorten the notes or undo.",
     discard: 'The notes are too long to save. Leaving keeps the last version that fit.',
   },

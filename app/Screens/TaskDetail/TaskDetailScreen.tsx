@@ -61,7 +61,12 @@ function TaskDetail({ listKey, task }: TaskProps): ReactElement {
           <FlagChips listKey={listKey} task={task} />
           <ScheduleCard listKey={listKey} task={task} />
         </View>
-        <SubtasksSection listKey={listKey} task={task} scrollableRef={scrollRef} />
+        <SubtasksSection
+          listKey={listKey}
+          taskId={task.id}
+          subtasks={task.subtasks}
+          scrollableRef={scrollRef}
+        />
         <NotesSection listKey={listKey} taskId={task.id} notesHtml={task.notesHtml} />
       </KeyboardAwareScrollView>
       <View style={[styles.footer, { paddingBottom }]}>

@@ -16,6 +16,7 @@ interface LiftedCardProps {
   pointer: SharedValue<Point>;
   borderRadius: number;
   rotationDegrees: number;
+  isVerticalOnly?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export function LiftedCard({
   pointer,
   borderRadius,
   rotationDegrees,
+  isVerticalOnly = false,
   children,
 }: LiftedCardProps): ReactElement {
   const { left, top, width, grabPoint } = card;
@@ -34,7 +36,7 @@ export function LiftedCard({
 
   const dragStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: pointer.get().x - grabPoint.x },
+      { translateX: isVerticalOnly ? 0 : pointer.get().x - grabPoint.x },
       { translateY: pointer.get().y - grabPoint.y },
       { rotate: `${liftProgress.get() * rotationDegrees}deg` },
       { scale: 1 + liftProgress.get() * LIFT_SCALE },

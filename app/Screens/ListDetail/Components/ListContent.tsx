@@ -4,13 +4,13 @@ import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
 import { useStores } from '@Contexts/StoresContext';
 import type { ListFile, ListKey } from '@Domain/list';
 import { findTask } from '@Domain/taskEdits';
+import { useDelayedRowMove } from '@Hooks/useDelayedRowMove';
 import { useFocusEffect } from '@react-navigation/native';
 import { selectEntry } from '@Stores/libraryStore';
 import type { ListLayout } from '@Stores/listViewsStore';
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useDelayedRowMove } from '../hooks/useDelayedRowMove';
 import { useListView } from '../hooks/useListView';
 import type { ScrollRequest } from '../hooks/useScrollToTask';
 import { useTaskActions } from '../hooks/useTaskActions';
@@ -23,7 +23,15 @@ import { ReorderBanner } from './ReorderBanner';
 import { TaskList } from './TaskList';
 import { TaskMenuSheet } from './TaskMenuSheet';
 
-export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFile }): ReactElement {
+interface ListContentProps {
+  listKey: ListKey;
+  list: ListFile;
+}
+
+export const ListContent = memo(function ListContent({
+  listKey,
+  list,
+}: ListContentProps): ReactElement {
   const { library } = useStores();
   const name = useStore(library, (state) => selectEntry(state, listKey)?.name ?? list.name);
   const isLocked = useStore(
@@ -34,7 +42,7 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
   const [isReordering, setIsReordering] = useState(false);
   const [menuTaskId, setMenuTaskId] = useState<string | null>(null);
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(null);
-  const { displayedTasks, toggledTasks, delayRowMove } = useDelayedRowMove(list.tasks);
+  const { displayedRows, toggledTasks, delayRowMove } = useDelayedRowMove(list.tasks);
   const actions = useTaskActions({
     listKey,
     delayRowMove,
@@ -42,7 +50,8 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
     requestScroll: setScrollRequest,
   });
   const menuTask = menuTaskId === null ? undefined : findTask(list, menuTaskId);
-  const taskViewProps = { tasks: displayedTasks, toggledTasks, scrollRequest, actions };
+  const taskViewProps = { tasks: displayedRows, toggledTasks, scrollRequest, actions };
+  if (isReordering && (view.layout !== 'list' || view.sort !== 'manual')) setIsReordering(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -55,13 +64,7 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
     setIsReordering(true);
   }, [updateView]);
 
-  const changeLayout = useCallback(
-    (layout: ListLayout) => {
-      updateView({ layout });
-      setIsReordering(false);
-    },
-    [updateView],
-  );
+  const changeLayout = useCallback((layout: ListLayout) => updateView({ layout }), [updateView]);
 
   return (
     <ScreenLayout>
@@ -106,7 +109,7 @@ export function ListContent({ listKey, list }: { listKey: ListKey; list: ListFil
       )}
     </ScreenLayout>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },

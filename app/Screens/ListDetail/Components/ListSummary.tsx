@@ -1,11 +1,14 @@
 import { AppText } from '@Components/AppText';
 import { ProgressRing } from '@Components/ProgressRing';
+import { TaskIndicator } from '@Components/TaskIndicator';
 import type { Task } from '@Domain/list';
 import { createTotalsSelector, type TaskTotals } from '@Domain/taskTotals';
 import { formatDuration } from '@Locales/formatDuration';
 import { getText } from '@Locales/getText';
-import { type ReactElement, useState } from 'react';
+import Timer from 'lucide-react-native/icons/timer';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 function formatHeadline({ openCount, doneCount }: TaskTotals): string {
   if (openCount > 0) return getText('listDetail.summary.openCount', { count: openCount });
@@ -13,12 +16,32 @@ function formatHeadline({ openCount, doneCount }: TaskTotals): string {
   return getText('common.taskCount', { count: 0 });
 }
 
-/** Returns phrases that each wrap as a unit. */
-function listProgressPhrases({ doneCount, focusedSeconds }: TaskTotals): string[] {
+function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="caption" isSecondary>
+      {text}
+    </AppText>
+  );
+}
+
+/** The done count and the focused time, which each wrap as a unit. */
+function Progress({ doneCount, focusedSeconds }: TaskTotals): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   const doneText = getText('listDetail.summary.doneCount', { count: doneCount });
-  if (focusedSeconds === 0) return [doneText];
+  if (focusedSeconds === 0) return doneCount > 0 && <Caption text={doneText} />;
+
   const duration = formatDuration(focusedSeconds);
-  return [`${doneText} ·`, getText('listDetail.task.focused', { duration })];
+  return isNarrowScreen ? (
+    <View style={[styles.progress, styles.narrowProgress]}>
+      <Caption text={doneText} />
+      <TaskIndicator icon={Timer} text={duration} />
+    </View>
+  ) : (
+    <View style={styles.progress}>
+      <Caption text={`${doneText} ·`} />
+      <Caption text={getText('listDetail.task.focused', { duration })} />
+    </View>
+  );
 }
 
 export function ListSummary({ tasks }: { tasks: readonly Task[] }): ReactElement {
@@ -31,15 +54,7 @@ export function ListSummary({ tasks }: { tasks: readonly Task[] }): ReactElement
         <AppText variant="cardTitle" isTabular>
           {formatHeadline(totals)}
         </AppText>
-        {tasks.length > 0 && (
-          <View style={styles.progress}>
-            {listProgressPhrases(totals).map((phrase, index) => (
-              <AppText key={index} variant="caption" isSecondary style={styles.phrase}>
-                {phrase}
-              </AppText>
-            ))}
-          </View>
-        )}
+        <Progress {...totals} />
       </View>
     </View>
   );
@@ -49,5 +64,5 @@ const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1 },
   progress: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
-  phrase: { flexShrink: 1 },
+  narrowProgress: { columnGap: 8 },
 });

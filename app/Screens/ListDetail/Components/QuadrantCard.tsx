@@ -1,3 +1,4 @@
+import { getAccessibilityActionProps } from '@Components/accessibilityActions';
 import { AppText } from '@Components/AppText';
 import { Checkbox } from '@Components/Checkbox';
 import { Touchable } from '@Components/Touchable';
@@ -8,7 +9,6 @@ import { getQuadrant, QUADRANTS } from '@Domain/quadrant';
 import { getText } from '@Locales/getText';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getAccessibilityActionProps } from '../accessibilityActions';
 import type { TaskActions } from '../hooks/useTaskActions';
 import { PANE_MAX_FONT_SCALE } from '../quadrantStyles';
 
@@ -65,7 +65,8 @@ export const QuadrantCard = memo(function QuadrantCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.tile },
-  checkbox: { marginHorizontal: -4 },
+  // Above the title, which would otherwise cover part of the hit area.
+  checkbox: { marginHorizontal: -4, zIndex: 1 },
   content: {
     flex: 1,
     minHeight: MIN_HIT_SIZE,

@@ -112,7 +112,7 @@ export function QuadrantPane({
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  pane: { flex: 1, paddingBottom: PANE_PADDING, borderRadius: RADIUS.card, overflow: 'hidden' },
   list: { flex: 1 },
   cell: { paddingHorizontal: PANE_PADDING, paddingBottom: CARD_SPACING },
   dragged: { opacity: 0.35 },

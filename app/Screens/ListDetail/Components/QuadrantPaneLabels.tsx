@@ -3,6 +3,7 @@ import type { Quadrant } from '@Domain/quadrant';
 import { getText } from '@Locales/getText';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { PANE_MAX_FONT_SCALE, QUADRANT_STYLES } from '../quadrantStyles';
 
 const TEXT_PROPS = { maxFontSizeMultiplier: PANE_MAX_FONT_SCALE };
@@ -17,6 +18,11 @@ export function PaneHeader({
   color,
   taskCount,
 }: LabelProps & { taskCount: number }): ReactElement {
+  // A description on two lines would misalign the cards of neighboring panes.
+  const description =
+    useIsNarrowScreen() && quadrant === 'urgentImportant'
+      ? getText('listDetail.quadrants.urgentImportant.shortDescription')
+      : getText(`listDetail.quadrants.${quadrant}.description`);
   return (
     <View accessible role="heading" style={styles.header}>
       <View style={styles.titleRow}>
@@ -28,7 +34,7 @@ export function PaneHeader({
         </AppText>
       </View>
       <AppText variant="caption" isSecondary {...TEXT_PROPS}>
-        {getText(`listDetail.quadrants.${quadrant}.description`)}
+        {description}
       </AppText>
     </View>
   );
@@ -39,7 +45,7 @@ export function EmptyPaneHint({ quadrant, color }: LabelProps): ReactElement {
   return (
     <View style={styles.hint}>
       <Icon size={28} strokeWidth={1.5} color={color} />
-      <AppText variant="caption" isSecondary isCentered {...TEXT_PROPS}>
+      <AppText variant="caption" isSecondary isCentered style={styles.hintText} {...TEXT_PROPS}>
         {getText('listDetail.quadrants.empty')}
       </AppText>
     </View>
@@ -56,7 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
     paddingHorizontal: 12,
-    paddingBottom: 12,
     overflow: 'hidden',
   },
+  hintText: { maxWidth: 116 },
 });

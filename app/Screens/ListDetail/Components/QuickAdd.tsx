@@ -94,5 +94,12 @@ const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', alignItems: 'center', paddingRight: 3 },
   // The icon lies under the input's padding, so a tap on it focuses the input.
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  input: { flex: 1, minWidth: 0, minHeight: 50, paddingLeft: 49, paddingRight: 4 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingVertical: 10,
+    paddingLeft: 49,
+    paddingRight: 4,
+  },
 });

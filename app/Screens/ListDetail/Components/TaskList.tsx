@@ -131,6 +131,7 @@ export function TaskList({
             pointer={pointer}
             borderRadius={RADIUS.card}
             rotationDegrees={-1}
+            isVerticalOnly
           >
             <TaskCard
               task={draggedCard.task}

@@ -1,3 +1,4 @@
+import { getAccessibilityActionProps } from '@Components/accessibilityActions';
 import { IconButton } from '@Components/IconButton';
 import { TaskCard } from '@Components/TaskCard';
 import { CARD_GAP, SCREEN_MARGIN } from '@Constants/layout';
@@ -10,7 +11,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getAccessibilityActionProps } from '../accessibilityActions';
 import type { TaskActions } from '../hooks/useTaskActions';
 import { SwipeableRow } from './SwipeableRow';
 

@@ -1,3 +1,4 @@
+import { useRetainedText } from '@Contexts/RetainedTextContext';
 import { useStores } from '@Contexts/StoresContext';
 import { isNotesTooLong } from '@Domain/limits';
 import type { ListKey, Task } from '@Domain/list';
@@ -21,9 +22,13 @@ interface NotesDraft {
 /** Saves each edit to `task`, and starts a new session when its notes change from elsewhere. */
 export function useNotesDraft(listKey: ListKey, { id: taskId, notesHtml }: Task): NotesDraft {
   const { tasks } = useStores();
-  const [session, setSession] = useState<EditorSession>({ id: 0, initialHtml: notesHtml });
-  const [isTooLong, setIsTooLong] = useState(false);
-  const editorHtml = useRef(notesHtml);
+  const { restoredText, retainText } = useRetainedText(`notes:${taskId}`);
+  const [session, setSession] = useState<EditorSession>({
+    id: 0,
+    initialHtml: restoredText ?? notesHtml,
+  });
+  const [isTooLong, setIsTooLong] = useState(restoredText !== null);
+  const editorHtml = useRef(session.initialHtml);
   const savedHtml = useRef(notesHtml);
 
   const changeHtml = useCallback(
@@ -31,11 +36,12 @@ export function useNotesDraft(listKey: ListKey, { id: taskId, notesHtml }: Task)
       const exceedsLimit = isNotesTooLong(html);
       editorHtml.current = html;
       setIsTooLong(exceedsLimit);
+      retainText(exceedsLimit ? html : null);
       if (exceedsLimit) return;
       savedHtml.current = html;
       tasks.updateTask(listKey, taskId, (task) => ({ ...task, notesHtml: html }));
     },
-    [listKey, taskId, tasks],
+    [listKey, retainText, taskId, tasks],
   );
 
   const restartSession = useCallback(() => {
@@ -49,8 +55,9 @@ export function useNotesDraft(listKey: ListKey, { id: taskId, notesHtml }: Task)
     if (notesHtml === savedHtml.current) return;
     savedHtml.current = notesHtml;
     editorHtml.current = notesHtml;
+    retainText(null);
     restartSession();
-  }, [notesHtml, restartSession]);
+  }, [notesHtml, restartSession, retainText]);
 
   return { session, isTooLong, changeHtml, restartSession };
 }

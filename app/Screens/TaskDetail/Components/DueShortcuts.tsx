@@ -50,7 +50,7 @@ export function DueShortcuts({ selectedDate, onSelect }: DueShortcutsProps): Rea
             ]}
           >
             <Icon size={24} color={foreground} />
-            <AppText weight="semiBold" isCentered style={styles.name}>
+            <AppText variant="label" weight="semiBold" isCentered style={styles.name}>
               {getText(`taskDetail.due.${name}`)}
             </AppText>
             <AppText variant="caption" isSecondary isCentered>

@@ -54,7 +54,13 @@ export function NotesBlockView({ block, onChangeCheckbox }: NotesBlockViewProps)
         />
       )}
       {marker && !checkbox && (
-        <AppText aria-hidden isSecondary isTabular style={styles.marker}>
+        <AppText
+          aria-hidden
+          weight={marker.kind === 'bullet' ? 'bold' : 'regular'}
+          isSecondary
+          isTabular
+          style={styles.marker}
+        >
           {marker.kind === 'number' ? `${marker.ordinal}.` : '•'}
         </AppText>
       )}
@@ -76,7 +82,7 @@ export function NotesBlockView({ block, onChangeCheckbox }: NotesBlockViewProps)
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
-  marker: { minWidth: INDENT_WIDTH, paddingRight: 4, paddingVertical: 1 },
+  marker: { minWidth: INDENT_WIDTH, paddingRight: 6, paddingVertical: 1 },
   text: { flex: 1, paddingVertical: 1 },
   checkbox: { marginLeft: -12 },
   checkboxText: { paddingVertical: 11 },

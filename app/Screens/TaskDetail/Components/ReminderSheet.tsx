@@ -7,7 +7,7 @@ import { formatInstant } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
-import { describeReminder } from '../describeReminder';
+import { describeReminderOffset } from '../describeReminderOffset';
 
 interface ReminderSheetProps {
   dueAt: string;
@@ -26,7 +26,7 @@ export function ReminderSheet(props: ReminderSheetProps): ReactElement {
     const description = isPast(reminderTime)
       ? getText('taskDetail.reminder.past')
       : formatInstant(reminderTime, today);
-    return { value: offset, label: describeReminder(dueAt, offset), description };
+    return { value: offset, label: describeReminderOffset(dueAt, offset), description };
   }
 
   function selectOffset(offset: number | null): void {

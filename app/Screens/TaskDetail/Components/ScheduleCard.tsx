@@ -17,7 +17,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeReminder } from '../describeReminder';
+import { describeReminderOffset } from '../describeReminderOffset';
 import { DueRow } from './DueRow';
 import { DueSheet } from './DueSheet';
 import { ReminderSheet } from './ReminderSheet';
@@ -72,7 +72,7 @@ export function ScheduleCard({ listKey, task }: TaskProps): ReactElement {
         <Row
           icon={Bell}
           label={getText('taskDetail.reminder.label')}
-          value={describeReminder(task.dueAt, task.reminderMinutesBefore)}
+          value={describeReminderOffset(task.dueAt, task.reminderMinutesBefore)}
           hasChevron
           hasProBadge={!isPro}
           onPress={() => requirePro('reminders', () => setSheetQueue(reminderSheets))}

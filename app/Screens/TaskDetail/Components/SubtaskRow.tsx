@@ -1,3 +1,4 @@
+import { getAccessibilityActionProps } from '@Components/accessibilityActions';
 import { AppText } from '@Components/AppText';
 import { Checkbox } from '@Components/Checkbox';
 import { ProBadge } from '@Components/ProBadge';
@@ -13,11 +14,9 @@ import { getText } from '@Locales/getText';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { SubtaskActions } from '../hooks/useSubtaskActions';
-
-const ACTION_NAMES = ['moveUp', 'moveDown', 'delete'] as const;
 
 interface SubtaskRowProps {
   subtask: Subtask;
@@ -34,14 +33,23 @@ export const SubtaskRow = memo(function SubtaskRow(props: SubtaskRowProps): Reac
   const { isPro } = useProGate();
   const totalSeconds = sumSeconds(subtask.timeEntries);
   const duration = totalSeconds > 0 ? formatDuration(totalSeconds) : undefined;
-
-  function handleAccessibilityAction({
-    nativeEvent: { actionName },
-  }: AccessibilityActionEvent): void {
-    if (actionName === 'moveUp') actions.reorderSubtask(id, Math.max(index - 1, 0));
-    if (actionName === 'moveDown') actions.reorderSubtask(id, index + 1);
-    if (actionName === 'delete') actions.deleteSubtask(id);
-  }
+  const accessibilityActionProps = getAccessibilityActionProps([
+    {
+      name: 'moveUp',
+      label: getText('taskDetail.subtasks.moveUp'),
+      onActivate: () => actions.reorderSubtask(id, Math.max(index - 1, 0)),
+    },
+    {
+      name: 'moveDown',
+      label: getText('taskDetail.subtasks.moveDown'),
+      onActivate: () => actions.reorderSubtask(id, index + 1),
+    },
+    {
+      name: 'delete',
+      label: getText('taskDetail.subtasks.delete'),
+      onActivate: () => actions.deleteSubtask(id),
+    },
+  ]);
 
   return (
     <View style={{ backgroundColor: isDragged ? colors.surfaceRaised : colors.surface }}>
@@ -57,11 +65,7 @@ export const SubtaskRow = memo(function SubtaskRow(props: SubtaskRowProps): Reac
         <Touchable
           aria-label={getText('taskDetail.subtasks.edit', { title })}
           aria-valuetext={duration}
-          accessibilityActions={ACTION_NAMES.map((name) => ({
-            name,
-            label: getText(`taskDetail.subtasks.${name}`),
-          }))}
-          onAccessibilityAction={handleAccessibilityAction}
+          {...accessibilityActionProps}
           onPress={() => onEdit(id)}
           style={styles.texts}
         >

@@ -25,7 +25,12 @@ interface SubtaskSheetProps {
 export function SubtaskSheet(props: SubtaskSheetProps): ReactElement {
   const { subtask, index, subtaskCount, actions, onClose } = props;
   const { isPro } = useProGate();
-  const draft = useTitleDraft(subtask.title, (title) => actions.renameSubtask(subtask.id, title));
+  const draft = useTitleDraft(subtask, (title) => actions.renameSubtask(subtask.id, title));
+
+  function discardAndClose(): void {
+    draft.discardText();
+    onClose();
+  }
 
   function closeIfValid(): void {
     if (draft.errorText === null) onClose();
@@ -42,12 +47,12 @@ export function SubtaskSheet(props: SubtaskSheetProps): ReactElement {
   }
 
   function deleteSubtask(): void {
-    onClose();
+    discardAndClose();
     actions.deleteSubtask(subtask.id);
   }
 
   return (
-    <FormSheet hasUnsavedInput={draft.isTooLong} onClose={onClose}>
+    <FormSheet hasUnsavedInput={draft.isTooLong} onClose={discardAndClose}>
       <SheetTextField
         label={getText('taskDetail.subtasks.titleField')}
         initialValue={draft.text}

@@ -4,7 +4,7 @@ import { getText } from '@Locales/getText';
 import { minutesInDay, secondsInMinute } from 'date-fns/constants';
 
 /** "None", "At the due time", "30 min before" or "2 days before". */
-export function describeReminder(dueAt: string | null, minutesBefore: number | null): string {
+export function describeReminderOffset(dueAt: string | null, minutesBefore: number | null): string {
   if (dueAt === null || minutesBefore === null) return getText('taskDetail.none');
   if (minutesBefore === 0) {
     return getText(`taskDetail.reminder.${hasDueTime(dueAt) ? 'atDueTime' : 'onDueDate'}`);
