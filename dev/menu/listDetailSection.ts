@@ -58,6 +58,8 @@ export const listDetailSection: MenuSection = {
       },
     }),
     Quadrants: (today) => createOpenListSeed(createKitchenList(today), { layout: 'quadrants' }),
+    'Quadrants with long titles': (today) =>
+      createOpenListSeed(createLongTitleList(today), { layout: 'quadrants' }),
     'Quadrants, empty and overflowing': () =>
       createOpenListSeed(createLargeList(60), { layout: 'quadrants' }),
   },

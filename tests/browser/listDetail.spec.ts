@@ -51,6 +51,14 @@ test('a new task scrolls into view among 10,000 sorted by title', async ({ app, 
   await expect(page.getByRole('checkbox', { name: 'Mix grout' })).toBeInViewport();
 });
 
+test('a task opens from a list of 10,000', async ({ app, page }) => {
+  await app.launchScenario('List with 10,000 tasks');
+
+  await app.pressButton('Measure shelf 1');
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Measure shelf 1');
+});
+
 for (const [distance, expectedMessage] of [
   [150, 'Task completed'],
   [-150, 'Task deleted'],

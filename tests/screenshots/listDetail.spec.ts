@@ -3,6 +3,8 @@ import { liftTask, startSwipe } from '../support/taskTouches';
 
 const TASKS = 'List with tasks';
 const QUICK_ADD = { name: 'Add a task' };
+/** The large-text imitation resizes cards after they mount, so each pane measures them again. */
+const PANE_LAYOUT_TIMEOUT_MS = 1000;
 
 captureState('list-detail-tasks', TASKS);
 captureState('list-detail-empty', 'List with no tasks');
@@ -65,7 +67,10 @@ captureState('list-detail-task-menu', TASKS, async ({ app, page }) => {
   await app.endTouch();
 });
 
-captureState('quadrants-empty-and-overflowing', 'Quadrants, empty and overflowing');
+captureState('quadrants-empty-and-overflowing', 'Quadrants, empty and overflowing', ({ page }) =>
+  page.waitForTimeout(PANE_LAYOUT_TIMEOUT_MS),
+);
+captureState('quadrants-long-titles', 'Quadrants with long titles');
 
 captureState('quadrants-dragging', 'Quadrants', async ({ app, page }) => {
   await liftTask({ app, page }, 'Buy paint');

@@ -16,6 +16,7 @@ function captureAfterPresses(
 captureAfterPresses('task-new', 'New task');
 captureAfterPresses('task-full', 'Full task');
 captureAfterPresses('task-long', 'Overdue task with long content');
+captureAfterPresses('task-long-menu', 'Overdue task with long content', 'Task options');
 captureAfterPresses('task-pro-badges', 'New task, free');
 captureAfterPresses('task-refunded', 'Full task, refunded');
 captureAfterPresses('task-notifications-off', 'Full task, notifications off');
@@ -33,6 +34,13 @@ captureAfterPresses('task-notes-card', 'Notes with every format');
 captureState('task-title-error', 'Full task', ({ page }) =>
   page.getByRole('textbox', { name: 'Title' }).fill(''),
 );
+
+captureState('task-long-added-subtask', 'Overdue task with long content', async ({ page }) => {
+  const field = page.getByRole('textbox', { name: 'Add a subtask' });
+  await field.fill('Choose one');
+  await field.press('Enter');
+  await page.getByRole('button', { name: 'Edit notes' }).scrollIntoViewIfNeeded();
+});
 
 captureState('task-subtask-drag', 'Full task', (context) => dragLastSubtask(context, -34));
 

@@ -14,7 +14,7 @@ export async function dragLastSubtask(
 ) {
   // The grid ignores touches until it has measured its rows and positioned them.
   const handle = page.locator('[style*="position: absolute"]').getByTestId('subtaskHandle').last();
-  await handle.waitFor();
+  await handle.scrollIntoViewIfNeeded();
   const { x, y } = await getCenter(handle);
   await app.startTouch({ x, y });
   await page.waitForTimeout(LIFT_DURATION_MS);

@@ -1,20 +1,29 @@
 import { expect, type Page } from '@playwright/test';
 import { type AppDriver, getCenter } from './browserApp';
 
+/** `clock.pauseAt` rejects a time that has passed. */
+const PAUSE_OFFSET_MS = 30_000;
+
 interface BrowserContext {
   app: AppDriver;
   page: Page;
 }
 
-export function getTaskCenter(page: Page, title: string) {
-  return getCenter(page.getByRole('button', { name: title, exact: true }));
+export async function getTaskCenter(page: Page, title: string) {
+  const task = page.getByRole('button', { name: title, exact: true });
+  // Also waits until the row has stopped moving.
+  await task.scrollIntoViewIfNeeded();
+  return getCenter(task);
 }
 
 /** Swipes a task by `distance` points and leaves the touch down. */
 export async function startSwipe({ app, page }: BrowserContext, title: string, distance: number) {
   const { x, y } = await getTaskCenter(page, title);
+  // With a running clock, a slow first move would turn the touch into a long press.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
   await app.startTouch({ x, y });
   await app.moveTouch({ x: x + distance, y });
+  await page.clock.resume();
 }
 
 /** Holds a task until its lifted copy appears, and leaves the touch down. */
