@@ -3,7 +3,6 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { ListFile, Task } from '@Domain/list';
 import { sortOpenTasksFirst } from '@Domain/taskSort';
 import { useBottomPadding } from '@Hooks/useBottomPadding';
-import { getText } from '@Locales/getText';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from './BackButton';

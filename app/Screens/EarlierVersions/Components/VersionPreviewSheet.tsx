@@ -15,7 +15,7 @@ import { formatInstant } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 export interface VersionPreview {
   version: EarlierVersion;
