@@ -3,12 +3,13 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { buildAgendaOverview } from '@Domain/agenda';
 import { useBrowsableLists } from '@Hooks/useBrowsableLists';
 import { useIsLargeText } from '@Hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { useToday } from '@Hooks/useToday';
 import { describeAgenda } from '@Locales/describeAgenda';
 import { formatDate } from '@Locales/formatDate';
 import { getText } from '@Locales/getText';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { GradientCard } from './GradientCard';
 import { ProgressRing } from './ProgressRing';
@@ -16,8 +17,6 @@ import { Touchable } from './Touchable';
 
 /** A larger total does not fit the ring as a fraction, so it shows as a percentage. */
 const MAX_FRACTION_TOTAL = 99;
-/** In a narrower window, a headline of the display size wraps beside the ring. */
-const MIN_DISPLAY_WIDTH = 360;
 
 function formatProgress(doneCount: number, totalCount: number): string {
   if (totalCount <= MAX_FRACTION_TOTAL) return `${doneCount}/${totalCount}`;
@@ -29,8 +28,8 @@ export function AgendaCard({ onPress }: { onPress?: () => void }): ReactElement 
   const color = useTheme().colors.onPrimary;
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
-  const headlineVariant = width < MIN_DISPLAY_WIDTH ? 'header' : 'display';
+  // On a narrow screen, a headline of the display size wraps beside the ring.
+  const headlineVariant = useIsNarrowScreen() && !isLargeText ? 'header' : 'display';
   const { summaries } = useBrowsableLists();
   const overview = useMemo(() => buildAgendaOverview(summaries, today), [summaries, today]);
   const { headline, detail, doneCount, totalCount } = describeAgenda(overview, today);

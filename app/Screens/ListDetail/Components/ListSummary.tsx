@@ -3,12 +3,12 @@ import { ProgressRing } from '@Components/ProgressRing';
 import { TaskIndicator } from '@Components/TaskIndicator';
 import type { Task } from '@Domain/list';
 import { createTotalsSelector, type TaskTotals } from '@Domain/taskTotals';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { formatDuration } from '@Locales/formatDuration';
 import { getText } from '@Locales/getText';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 function formatHeadline({ openCount, doneCount }: TaskTotals): string {
   if (openCount > 0) return getText('listDetail.summary.openCount', { count: openCount });

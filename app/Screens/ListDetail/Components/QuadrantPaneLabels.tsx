@@ -1,9 +1,9 @@
 import { AppText } from '@Components/AppText';
 import type { Quadrant } from '@Domain/quadrant';
+import { useIsNarrowScreen } from '@Hooks/useIsNarrowScreen';
 import { getText } from '@Locales/getText';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { PANE_MAX_FONT_SCALE, QUADRANT_STYLES } from '../quadrantStyles';
 
 const TEXT_PROPS = { maxFontSizeMultiplier: PANE_MAX_FONT_SCALE };
