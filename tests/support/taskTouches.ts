@@ -3,6 +3,8 @@ import { type AppDriver, getCenter } from './browserApp';
 
 /** `clock.pauseAt` rejects a time that has passed. */
 const PAUSE_OFFSET_MS = 30_000;
+/** An earlier release starts a fling, and Chromium then sends no click for the next tap. */
+const FLING_TIMEOUT_MS = 150;
 
 interface BrowserContext {
   app: AppDriver;
@@ -24,6 +26,7 @@ export async function startSwipe({ app, page }: BrowserContext, title: string, d
   await app.startTouch({ x, y });
   await app.moveTouch({ x: x + distance, y });
   await page.clock.resume();
+  await page.waitForTimeout(FLING_TIMEOUT_MS);
 }
 
 /** Holds a task until its lifted copy appears, and leaves the touch down. */
