@@ -57,7 +57,12 @@ const UI_PATTERNS = [...APP_PATTERNS, { ...banLayers(['Persistence']), allowType
 module.exports = defineConfig([
   globalIgnores(['**/build/', '**/.expo/', 'android/', 'ios/', 'screenshots/']),
   expoConfig,
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: {
+      globals: { __dirname: 'readonly', jest: 'readonly', afterEach: 'readonly' },
+    },
+  },
   {
     rules: {
       // The compiler checks imports; these rules would parse each dependency a second time.
