@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath } from '@Domain/path';
+import { getBaseName, getParentPath, ROOT_PATH } from '@Domain/path';
 import { type FileEntry, type FileStore, FileStoreError } from '@Services/Storage/fileStore';
 import {
   createFakeFileTree,
@@ -46,6 +46,8 @@ export const DEFAULT_BEHAVIOR: FakeFileBehavior = {
   isCaseInsensitive: false,
 };
 
+const READ_METHODS = ['getEntry', 'listDirectory', 'readBytes', 'readText'];
+
 function buildEntry(path: string, { kind, size, modifiedAt, isDownloaded }: FakeNode): FileEntry {
   return { name: getBaseName(path), kind, size, modifiedAt, isDownloaded };
 }
@@ -77,6 +79,10 @@ export function createFakeFileStore({
     return async (path, ...rest) => {
       if (stepRunner.isInterrupted()) return waitForever();
       operations.push({ method, path });
+      if (nodes.loadEntries) {
+        const isPartialRead = READ_METHODS.includes(method) && path !== ROOT_PATH;
+        await nodes.loadEntries(isPartialRead ? `${rootName}/${path}` : '');
+      }
       if (behavior.isUnreachable) throw new FileStoreError('unavailable', path);
       return operation(resolvePath(path), ...rest);
     };

@@ -8,7 +8,10 @@ export type FileContent = string | Uint8Array;
 export type FakeNode = Readonly<Omit<FileEntry, 'name'> & { content: Uint8Array }>;
 
 /** The nodes of every fake store, keyed by `<rootName>/<path>`. */
-export type FakeNodes = Map<string, FakeNode>;
+export interface FakeNodes extends Map<string, FakeNode> {
+  /** Present when the nodes are loaded on demand, as from a disk. */
+  loadEntries?: (keyPrefix: string) => Promise<void>;
+}
 
 /** Synchronous access to a fake store, as another program has it. Ignores faults and logs nothing. */
 export interface FakeFileTree {

@@ -1,12 +1,23 @@
-import { createStore, entries } from 'idb-keyval';
+import { createStore, promisifyRequest } from 'idb-keyval';
 
 /** A Map that writes its changes through to IndexedDB. */
 export class IndexedDbMap<Value> extends Map<string, Value> {
   private readonly runTransaction = createStore('sheaf', 'files');
+  private isFullyLoaded = false;
 
-  async loadEntries(): Promise<void> {
-    const storedEntries = await entries<string, Value>(this.runTransaction);
-    for (const [key, value] of storedEntries) super.set(key, value);
+  /** Loads the entries whose key starts with `keyPrefix`. Load all of them before a change. */
+  async loadEntries(keyPrefix: string): Promise<void> {
+    if (this.isFullyLoaded) return;
+    const range = IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
+    const [keys, values] = await this.runTransaction('readonly', (store) =>
+      Promise.all([
+        promisifyRequest(store.getAllKeys(range)),
+        promisifyRequest(store.getAll(range)),
+      ]),
+    );
+    if (this.isFullyLoaded) return;
+    keys.forEach((key, index) => super.set(key as string, values[index] as Value));
+    this.isFullyLoaded = keyPrefix === '';
   }
 
   override set(key: string, value: Value): this {
@@ -21,6 +32,7 @@ export class IndexedDbMap<Value> extends Map<string, Value> {
 
   override clear(): void {
     this.commitChange((store) => store.clear());
+    this.isFullyLoaded = true;
     super.clear();
   }
 

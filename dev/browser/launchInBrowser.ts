@@ -47,13 +47,11 @@ export function launchInBrowser(): Launcher {
     return createPersistentFakes();
   });
 
-  void fileNodes.loadEntries().then(() => {
-    const fakes = createPersistentFakes();
-    launcher.launchApp(fakes, fakes);
-    createDeviceLifecycle().subscribeToPhase((phase) =>
-      launcher.getFakes().lifecycle.setPhase(phase),
-    );
-    window.launcher = launcher;
-  });
+  const fakes = createPersistentFakes();
+  launcher.launchApp(fakes, fakes);
+  createDeviceLifecycle().subscribeToPhase((phase) =>
+    launcher.getFakes().lifecycle.setPhase(phase),
+  );
+  window.launcher = launcher;
   return launcher;
 }
