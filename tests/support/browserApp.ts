@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Seed } from '../../dev/seedFakes';
 import { createTouchscreen } from '../../scripts/touchscreen';
 
