@@ -10,7 +10,7 @@ export function createFakeAuthenticator(): FakeAuthenticator {
   let outcome: AuthenticationOutcome | Promise<AuthenticationOutcome> = 'authenticated';
   let promptCount = 0;
   return {
-    authenticate: async () => {
+    authenticateUser: async () => {
       promptCount += 1;
       return outcome;
     },

@@ -55,7 +55,7 @@ export function createFakeNotifier(): FakeNotifier {
       reminders = [...reminders.filter(({ id }) => id !== reminder.id), reminder];
     },
     cancel: removeReminder,
-    dismiss: removeReminder,
+    dismissNotification: removeReminder,
     cancelAll: async () => {
       reminders = [];
     },

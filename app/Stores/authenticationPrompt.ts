@@ -20,7 +20,9 @@ export function createAuthenticationPrompt({
   let pendingResult: Promise<boolean> | null = null;
 
   async function requestAuthentication(promptMessage: string): Promise<boolean> {
-    const outcome = await authenticator.authenticate(promptMessage).catch(() => 'failed' as const);
+    const outcome = await authenticator
+      .authenticateUser(promptMessage)
+      .catch(() => 'failed' as const);
     pendingResult = null;
     if (outcome === 'noPasscode') messages.showMessage(getText('lock.noPasscode'));
     if (outcome === 'failed') messages.showMessage(getText('lock.authenticationFailed'));

@@ -36,7 +36,7 @@ export function createClockStore({ lifecycle }: Dependencies): ClockStore {
 
   return {
     ...store,
-    start: () => {
+    startEffects: () => {
       updateClock();
       const unsubscribe = lifecycle.subscribeToPhase(updateClock);
       return () => {

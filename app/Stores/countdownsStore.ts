@@ -98,8 +98,8 @@ export function createCountdownsStore(dependencies: Dependencies): CountdownsSto
   return {
     ...store,
     ...fileActions,
-    start: () => {
-      const stopDocument = fileActions.start();
+    startEffects: () => {
+      const stopDocument = fileActions.startEffects();
       return () => {
         clearTimeout(holdTimeout);
         stopDocument();

@@ -34,7 +34,7 @@ interface ListStores {
   documents: DocumentsStore;
 }
 
-/** Builds both stores over the session of the current location. `library.start` starts both. */
+/** Builds both stores over the session of the current location. `library.startEffects` starts both. */
 export function createListStores(dependencies: Dependencies): ListStores {
   const { storage, keyValueStore, lifecycle, messages, settings } = dependencies;
   const debouncer = createDebouncer();
@@ -45,7 +45,8 @@ export function createListStores(dependencies: Dependencies): ListStores {
     onListChange: (sourceSession, tracked) => {
       if (sourceSession !== session) return;
       publisher.publishList(session, tracked);
-      if (getSaveError(tracked) !== null) debouncer.schedule('retry', RETRY_DELAY_MS, startRefresh);
+      if (getSaveError(tracked) !== null)
+        debouncer.scheduleCallback('retry', RETRY_DELAY_MS, startRefresh);
     },
     onLibraryChange: (sourceSession) => {
       if (sourceSession === session) publisher.publishLibrary(session);
@@ -92,7 +93,7 @@ export function createListStores(dependencies: Dependencies): ListStores {
 
   async function startFirstRefresh(): Promise<void> {
     if ((await preloadLastList()) === null) startRefresh();
-    else debouncer.schedule('firstScan', FIRST_SCAN_DELAY_MS, startRefresh);
+    else debouncer.scheduleCallback('firstScan', FIRST_SCAN_DELAY_MS, startRefresh);
   }
 
   function handlePhaseChange(phase: AppPhase): void {
@@ -142,8 +143,8 @@ export function createListStores(dependencies: Dependencies): ListStores {
     setLastList: (listKey) =>
       settings.updateSettings({ lastListPath: session.lists.get(listKey)?.path ?? null }),
     switchLocation,
-    start: () => {
-      const stopDebouncer = debouncer.start();
+    startEffects: () => {
+      const stopDebouncer = debouncer.enableCallbacks();
       const unsubscribe = lifecycle.subscribeToPhase(handlePhaseChange);
       void startFirstRefresh();
       return () => {

@@ -78,7 +78,7 @@ export function createStores(services: Services): Stores {
 /** Starts each Startable store in creation order, and returns the function that stops them. */
 export function startStores(stores: Stores): () => void {
   const stopFunctions = Object.values(stores).flatMap((store) =>
-    'start' in store ? [store.start()] : [],
+    'startEffects' in store ? [store.startEffects()] : [],
   );
   return () => stopFunctions.forEach((stopStore) => stopStore());
 }

@@ -23,7 +23,7 @@ import type { ReadableStore } from './store';
 type LibraryActions = Omit<
   LibraryStore,
   | keyof ReadableStore<LibraryState>
-  | 'start'
+  | 'startEffects'
   | 'waitUntilLoaded'
   | 'refreshLibrary'
   | 'loadLastList'

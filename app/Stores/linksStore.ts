@@ -29,7 +29,7 @@ export function createLinksStore({ incomingLinks, notifier }: Dependencies): Lin
       if (pendingUrl !== null) setPendingUrl(null);
       return pendingUrl;
     },
-    start: () => {
+    startEffects: () => {
       const unsubscribeFunctions = [
         incomingLinks.subscribeToLinks(setPendingUrl),
         notifier.subscribeToPress(setPendingUrl),

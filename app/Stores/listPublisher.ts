@@ -82,10 +82,12 @@ export function createListPublisher(keyValueStore: KeyValueStore): ListPublisher
       }
       const state = isInUse(tracked) ? buildDocumentState(tracked) : undefined;
       setDocumentState(documentsState, tracked.key, state);
-      session.debouncer.schedule('entries', ENTRY_UPDATE_DELAY_MS, () => publishLibrary(session));
+      session.debouncer.scheduleCallback('entries', ENTRY_UPDATE_DELAY_MS, () =>
+        publishLibrary(session),
+      );
     },
     closeSession: (session) => {
-      session.debouncer.cancel('entries');
+      session.debouncer.cancelCallback('entries');
       for (const listKey of Object.keys(documentsState.getState().documents)) {
         setDocumentState(documentsState, listKey, { status: 'missing' });
       }

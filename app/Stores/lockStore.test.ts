@@ -21,7 +21,7 @@ async function createLockHarness(otherFiles = {}) {
     screenPrivacy: createFakeScreenPrivacy(),
   };
   const lock = createLockStore(dependencies);
-  lock.start();
+  lock.startEffects();
   return {
     ...dependencies,
     lock,

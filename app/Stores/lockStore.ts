@@ -142,7 +142,7 @@ export function createLockStore(dependencies: Dependencies): LockStore {
     authorizeList,
     retainAuthorization,
     setListLocked,
-    start: () => {
+    startEffects: () => {
       const unsubscribeFromPhase = lifecycle.subscribeToPhase(handlePhase);
       const unsubscribeFromState = store.subscribe(updateScreenPrivacy);
       return () => {

@@ -19,7 +19,7 @@ describe('verification', () => {
   it('saves the entitlement and its time at launch', async () => {
     const { pro, settings } = createTestStore({ isOwned: true });
 
-    pro.start();
+    pro.startEffects();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(settings.getState()).toMatchObject({
@@ -30,7 +30,7 @@ describe('verification', () => {
 
   it('removes Pro when a refund is found on foreground', async () => {
     const { pro, billing, lifecycle, settings } = createTestStore({ isOwned: true });
-    pro.start();
+    pro.startEffects();
     await jest.advanceTimersByTimeAsync(0);
 
     billing.setOwned(false);
@@ -44,7 +44,7 @@ describe('verification', () => {
     const { pro, billing, settings } = createTestStore({ isSavedAsPro: true });
     billing.setBehavior({ isReachable: false });
 
-    pro.start();
+    pro.startEffects();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(settings.getState()).toMatchObject({ pro: true, proVerifiedAt: null });
@@ -52,7 +52,7 @@ describe('verification', () => {
 
   it('grants Pro when a pending purchase is approved', async () => {
     const { pro, billing, settings } = createTestStore();
-    pro.start();
+    pro.startEffects();
     await jest.advanceTimersByTimeAsync(0);
 
     billing.setOwned(true);
@@ -65,7 +65,7 @@ describe('verification', () => {
   it('ignores a "not owned" response that predates a purchase', async () => {
     const { pro, billing, settings } = createTestStore();
     billing.isPro = () => new Promise((resolve) => setTimeout(() => resolve(false), 1000));
-    pro.start();
+    pro.startEffects();
 
     await pro.purchasePro();
     await jest.advanceTimersByTimeAsync(1000);

@@ -82,7 +82,7 @@ export function createProStore({ billing, lifecycle, settings }: Dependencies): 
       deferredAction = null;
       if (settings.getState().pro) action?.();
     },
-    start: () => {
+    startEffects: () => {
       verifyEntitlement();
       const unsubscribeFromUpdates = billing.subscribeToUpdates(verifyEntitlement);
       const unsubscribeFromPhase = lifecycle.subscribeToPhase((phase) => {

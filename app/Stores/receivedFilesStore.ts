@@ -140,7 +140,7 @@ export function createReceivedFilesStore(dependencies: Dependencies): ReceivedFi
 
   return {
     ...store,
-    start: () =>
+    startEffects: () =>
       fileExchange.subscribeToFileUrls((url) => {
         void receiveFile(fileExchange.openFileUrl(url, MAX_LIST_BYTES));
       }),

@@ -69,7 +69,7 @@ export function createRemindersStore(dependencies: Dependencies): RemindersStore
     const { entries } = library.getState();
     if (!entries.some(({ isLocked }) => isLocked)) return;
     for (const id of await notifier.getDisplayedIds()) {
-      if (revealsLockedTask(id, entries)) await notifier.dismiss(id);
+      if (revealsLockedTask(id, entries)) await notifier.dismissNotification(id);
     }
   }
 
@@ -141,7 +141,7 @@ export function createRemindersStore(dependencies: Dependencies): RemindersStore
     requestPermission,
     openNotificationSettings: () =>
       messages.reportFailure(getText('reminders.openSettingsFailed'), openNotificationSettings()),
-    start: () => {
+    startEffects: () => {
       refreshStatus().catch(reportFailure);
       const unsubscribeFunctions = [
         ...[clock, library, timer, countdowns, habits].map((source) =>

@@ -11,5 +11,5 @@ export interface Startable {
    * Begins loading, subscriptions and timers. The returned function cancels them without any
    * further I/O, which is what process death does.
    */
-  start: () => () => void;
+  startEffects: () => () => void;
 }

@@ -145,7 +145,7 @@ export function createTimerStore(dependencies: Dependencies): TimerStore {
     messages.reportFailure(getText('timer.keepAwakeFailed'), keepAwake.setScreenAwake(isRunning));
   }
 
-  function start(): () => void {
+  function startEffects(): () => void {
     const unsubscribeFunctions = [
       store.subscribe(schedulePomodoroFinish),
       store.subscribe(updateScreenAwake),
@@ -167,7 +167,7 @@ export function createTimerStore(dependencies: Dependencies): TimerStore {
 
   return {
     ...store,
-    start,
+    startEffects,
     startTimer,
     stopTimer,
     pauseTimer: () => updateTimer(pauseTimer),

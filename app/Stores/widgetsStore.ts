@@ -43,7 +43,7 @@ export function createWidgetsStore(dependencies: PublishingDependencies): Widget
   return {
     ...store,
     chooseList: async (entry) => saveChoice(entry.path, (await documents.readList(entry.key)).id),
-    start: () => {
+    startEffects: () => {
       updateListEntry();
       const stopFunctions = [
         library.subscribe(updateListEntry),

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { type AppDriver, getCenter, test } from '../support/browserApp';
+import { getCenter } from '../../scripts/touchscreen';
+import { type AppDriver, test } from '../support/browserApp';
 import { getTaskCenter, liftTask, startSwipe } from '../support/taskTouches';
 
 async function readSavedTasks(app: AppDriver, path = 'Kitchen.sheaf') {

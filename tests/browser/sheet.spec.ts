@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { type AppDriver, getCenter, test } from '../support/browserApp';
+import { getCenter } from '../../scripts/touchscreen';
+import { type AppDriver, test } from '../support/browserApp';
 
 const BACKDROP_POINT = { x: 100, y: 100 };
 

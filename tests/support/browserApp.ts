@@ -4,8 +4,6 @@ import { createTouchscreen } from '../../scripts/touchscreen';
 
 export const NOW = new Date('2027-01-09T09:41:00Z');
 
-export { getCenter } from '../../scripts/touchscreen';
-
 export async function createAppDriver(page: Page, fontScale = 1) {
   const session = await page.context().newCDPSession(page);
 

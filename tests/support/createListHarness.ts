@@ -55,7 +55,7 @@ export function launchListStores(options: HarnessOptions = {}) {
     /** The location at launch. */
     files,
     /** Cancels timers and subscriptions without flushing, as process death does. */
-    stop: library.start(),
+    stop: library.startEffects(),
     putList,
     getSavedList,
     getEntry,

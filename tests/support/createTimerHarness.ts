@@ -19,7 +19,7 @@ export function addTimerStore(listStores: ReturnType<typeof launchListStores>) {
   });
   const tasks = createTasksStore({ ...listStores, lock });
   const timer = createTimerStore({ ...listStores, keepAwake, tasks });
-  const stopTimerStore = timer.start();
+  const stopTimerStore = timer.startEffects();
 
   return {
     ...listStores,

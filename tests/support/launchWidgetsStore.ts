@@ -25,7 +25,7 @@ export async function launchWidgetsStore(
     habits: createHabitsStore(harness),
   };
   const widgets = createWidgetsStore({ ...harness, ...stores, widgetPublisher });
-  for (const store of [...Object.values(stores), widgets]) store.start();
+  for (const store of [...Object.values(stores), widgets]) store.startEffects();
   await waitForPublish();
 
   return {

@@ -36,7 +36,7 @@ export async function createReminderHarness(
       ...dependencies,
       externalApps: createFakeExternalApps(),
     });
-    [...Object.values(stores), reminders].forEach((store) => store.start());
+    [...Object.values(stores), reminders].forEach((store) => store.startEffects());
     await waitForReconcile();
     return dependencies;
   }

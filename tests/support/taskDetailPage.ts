@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { type AppDriver, getCenter } from './browserApp';
+import { getCenter } from '../../scripts/touchscreen';
+import type { AppDriver } from './browserApp';
 
 const LIFT_DURATION_MS = 250;
 

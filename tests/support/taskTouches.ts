@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { type AppDriver, getCenter } from './browserApp';
+import { getCenter } from '../../scripts/touchscreen';
+import type { AppDriver } from './browserApp';
 
 /** `clock.pauseAt` rejects a time that has passed. */
 const PAUSE_OFFSET_MS = 30_000;

@@ -93,7 +93,7 @@ export async function preloadList(session: LocationSession, path: string): Promi
   const sync = syncList(session, tracked);
   // Unsaved edits show at once, while their write is retried.
   if (tracked.document === null) await sync;
-  session.debouncer.schedule('preload', PRELOAD_RETENTION_MS, () => {
+  session.debouncer.scheduleCallback('preload', PRELOAD_RETENTION_MS, () => {
     tracked.pinCount -= 1;
     notifyListChange(session, tracked);
   });

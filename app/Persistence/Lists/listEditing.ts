@@ -14,7 +14,7 @@ export function setUpdatedAt(list: ListFile): ListFile {
 export async function saveList(session: LocationSession, tracked: TrackedList): Promise<void> {
   // An edit that waits for the content to load is applied before this continues.
   await tracked.pendingLoad;
-  session.debouncer.cancel(tracked.key);
+  session.debouncer.cancelCallback(tracked.key);
   if (!hasUnsavedEdits(tracked)) return;
   await syncOrLocateList(session, tracked);
   await storeUnsavedEdit(session, tracked);
@@ -38,7 +38,7 @@ export async function flushBeforeSuspension(session: LocationSession): Promise<v
 }
 
 function scheduleSave(session: LocationSession, tracked: TrackedList): void {
-  session.debouncer.schedule(tracked.key, WRITE_DEBOUNCE_MS, () => {
+  session.debouncer.scheduleCallback(tracked.key, WRITE_DEBOUNCE_MS, () => {
     saveList(session, tracked).catch((error: unknown) => {
       // An open list shows this error as its saveError.
       if (tracked.openCount === 0) session.listener.onSaveError(error);

@@ -27,7 +27,7 @@ export async function setListPath(
 /** Removes a list whose file is gone. A screen that shows it sees the status `missing`. */
 export function untrackList(session: LocationSession, tracked: TrackedList): void {
   session.lists.delete(tracked.key);
-  session.debouncer.cancel(tracked.key);
+  session.debouncer.cancelCallback(tracked.key);
   unloadDocument(tracked);
   tracked.isRemoved = true;
   tracked.error = new FileStoreError('notFound', tracked.path);

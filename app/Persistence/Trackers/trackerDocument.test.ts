@@ -24,7 +24,7 @@ async function createHarness(text = serializeHabits(habit)) {
 
   async function launchDocument() {
     const document = createTrackerDocument(HABIT_FORMAT, services, () => undefined);
-    const stopDocument = document.start();
+    const stopDocument = document.startEffects();
     await jest.advanceTimersByTimeAsync(0);
     return { document, stopDocument };
   }

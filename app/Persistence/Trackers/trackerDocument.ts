@@ -26,7 +26,7 @@ export const LOADING_FILE_STATE: TrackerFileState = {
 
 export interface TrackerFileActions {
   /** Loads the file. The returned function cancels the pending write. */
-  start: () => () => void;
+  startEffects: () => () => void;
   /** Resolves once `status` is `ready` or `unreadable`. */
   waitUntilLoaded: () => Promise<void>;
   retryLoad: () => void;
@@ -109,7 +109,7 @@ export function createTrackerDocument<Item extends { id: string }>(
   function setItems(items: Item[]): void {
     assertReady();
     file = { ...file, items };
-    debouncer.schedule(fileName, WRITE_DEBOUNCE_MS, flushWrite);
+    debouncer.scheduleCallback(fileName, WRITE_DEBOUNCE_MS, flushWrite);
     onChange(items, fileState);
   }
 
@@ -131,9 +131,9 @@ export function createTrackerDocument<Item extends { id: string }>(
   }
 
   return {
-    start: () => {
+    startEffects: () => {
       void enqueueOperation(loadFile);
-      const stopDebouncer = debouncer.start();
+      const stopDebouncer = debouncer.enableCallbacks();
       // Saves before the app is suspended, and retries a failed write on return.
       const unsubscribe = lifecycle.subscribeToPhase(flushWrite);
       return () => {

@@ -2,5 +2,5 @@ export type AuthenticationOutcome = 'authenticated' | 'canceled' | 'failed' | 'n
 
 export interface Authenticator {
   /** Shows the system prompt for biometrics, with the device passcode as the fallback. */
-  authenticate: (promptMessage: string) => Promise<AuthenticationOutcome>;
+  authenticateUser: (promptMessage: string) => Promise<AuthenticationOutcome>;
 }

@@ -7,7 +7,7 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 
-const { authenticate } = createDeviceAuthenticator();
+const { authenticateUser } = createDeviceAuthenticator();
 
 beforeEach(() => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.SECRET);
@@ -15,11 +15,11 @@ beforeEach(() => {
 });
 
 it('authenticates on a device that has a passcode and no biometrics', async () => {
-  await expect(authenticate('Unlock')).resolves.toBe('authenticated');
+  await expect(authenticateUser('Unlock')).resolves.toBe('authenticated');
 });
 
 it('leaves the passcode fallback enabled', async () => {
-  await authenticate('Unlock');
+  await authenticateUser('Unlock');
 
   expect(authenticateAsync).toHaveBeenLastCalledWith({ promptMessage: 'Unlock' });
 });
@@ -27,7 +27,7 @@ it('leaves the passcode fallback enabled', async () => {
 it('reports a device with no passcode', async () => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel.NONE);
 
-  await expect(authenticate('Unlock')).resolves.toBe('noPasscode');
+  await expect(authenticateUser('Unlock')).resolves.toBe('noPasscode');
 });
 
 it.each([
@@ -42,5 +42,5 @@ it.each([
 ])('maps the error %s to %s', async (error, expectedOutcome) => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error });
 
-  await expect(authenticate('Unlock')).resolves.toBe(expectedOutcome);
+  await expect(authenticateUser('Unlock')).resolves.toBe(expectedOutcome);
 });

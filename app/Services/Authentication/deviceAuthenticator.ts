@@ -16,7 +16,7 @@ const OUTCOME_BY_ERROR: Partial<Record<LocalAuthenticationError, AuthenticationO
 
 export function createDeviceAuthenticator(): Authenticator {
   return {
-    authenticate: async (promptMessage) => {
+    authenticateUser: async (promptMessage) => {
       // isEnrolledAsync covers biometrics only, so it is false on a device with just a passcode.
       if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noPasscode';
       const result = await authenticateAsync({ promptMessage });

@@ -119,7 +119,7 @@ export function createDeviceNotifier(): Notifier {
     schedule: scheduleReminder,
     cancel: (id) => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelTriggerNotifications(),
-    dismiss: (id) => notifee.cancelDisplayedNotification(id),
+    dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
     openRestrictionSettings: (restriction) =>
       restriction === 'inexactAlarms'
         ? notifee.openAlarmPermissionSettings()

@@ -24,7 +24,7 @@ export interface Notifier {
   cancel: (id: string) => Promise<void>;
   cancelAll: () => Promise<void>;
   /** Removes a displayed notification. */
-  dismiss: (id: string) => Promise<void>;
+  dismissNotification: (id: string) => Promise<void>;
   openRestrictionSettings: (restriction: DeliveryRestriction) => Promise<void>;
   /**
    * Calls `listener` with the link of each pressed notification. A press that precedes the

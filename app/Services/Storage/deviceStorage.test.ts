@@ -56,7 +56,7 @@ async function launchApp() {
     lifecycle: createFakeLifecycle(),
     messages: createMessageStore(),
   });
-  const stopApp = library.start();
+  const stopApp = library.startEffects();
   await library.waitUntilLoaded();
   await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
   return { library, documents, stopApp };
