@@ -6,6 +6,9 @@ import { createDeviceWidgetPublisher } from './deviceWidgetPublisher';
 
 const snapshot = createWidgetSnapshot();
 
+// A widget draws the snapshot's entry for the current date.
+jest.useFakeTimers({ now: new Date(2027, 0, 9, 9, 41) });
+
 function createPublisher(keyValueStore = createFakeKeyValueStore()) {
   return createDeviceWidgetPublisher(keyValueStore);
 }
